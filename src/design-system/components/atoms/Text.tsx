@@ -1,0 +1,25 @@
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { useTheme } from '../../theme/ThemeProvider';
+import type { ColorName } from '../../tokens/colors';
+import { maxFontScale, typography, type TextVariant } from '../../tokens/typography';
+
+const HEADLINE_FONT_SIZE = 25;
+
+interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: 'left' | 'center' | 'right';
+}
+
+/** Text in a typography variant and a theme colour. */
+export function Text({ variant = 'body', color = 'text', align, style, ...textProps }: TextProps) {
+  const { colors } = useTheme();
+  const isHeadline = typography[variant].fontSize >= HEADLINE_FONT_SIZE;
+  return (
+    <NativeText
+      maxFontSizeMultiplier={isHeadline ? maxFontScale.compact : maxFontScale.default}
+      style={[typography[variant], { color: colors[color], textAlign: align }, style]}
+      {...textProps}
+    />
+  );
+}

@@ -1,0 +1,23 @@
+export { haptics } from './haptics';
+export { createStyles } from './theme/createStyles';
+export { ThemeProvider, useTheme, type ThemePreference } from './theme/ThemeProvider';
+export type { Theme } from './theme/themes';
+export type { ColorName, PastelName } from './tokens/colors';
+export { interestCategories, type InterestCategory } from './tokens/interestCategories';
+export { radii, sizes, spacing } from './tokens/layout';
+export { motion } from './tokens/motion';
+export { fontAssets, maxFontScale, type TextVariant } from './tokens/typography';
+
+export { Badge } from './components/atoms/Badge';
+export { Button } from './components/atoms/Button';
+export { Card } from './components/atoms/Card';
+export { Chip, ChipGroup } from './components/atoms/Chip';
+export { Divider } from './components/atoms/Divider';
+export { Icon, type IconName } from './components/atoms/Icon';
+export { IconButton } from './components/atoms/IconButton';
+export { IconTile } from './components/atoms/IconTile';
+export { InterestChip } from './components/atoms/InterestChip';
+export { Spinner } from './components/atoms/Spinner';
+export { Tag } from './components/atoms/Tag';
+export { Text } from './components/atoms/Text';
+export { Touchable, getHitSlop } from './components/atoms/Touchable';
