@@ -1,0 +1,11 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+
+// The app's source and packages are outside this Expo root.
+config.watchFolders = [path.resolve(__dirname, '..')];
+// The browser preview serves Lottie's renderer itself instead of loading it from a CDN.
+config.resolver.assetExts.push('wasm');
+
+module.exports = config;
