@@ -1,0 +1,53 @@
+import { View } from 'react-native';
+import { createStyles } from '../../theme/createStyles';
+import { Text } from '../atoms/Text';
+import { Touchable } from '../atoms/Touchable';
+
+interface StatTileProps {
+  value: number | string;
+  label: string;
+  onPress?: () => void;
+}
+
+/** A count above its label. Tiles share the width of their row equally. */
+export function StatTile({ value, label, onPress }: StatTileProps) {
+  const styles = useStyles();
+  const accessibilityLabel = `${value} ${label}`;
+  const content = (
+    <>
+      <Text variant="button" numberOfLines={1}>
+        {value}
+      </Text>
+      <Text variant="caption" color="secondary" numberOfLines={1} adjustsFontSizeToFit>
+        {label}
+      </Text>
+    </>
+  );
+  return onPress ? (
+    <Touchable
+      accessibilityLabel={accessibilityLabel}
+      onPress={() => onPress()}
+      style={styles.tile}
+    >
+      {content}
+    </Touchable>
+  ) : (
+    <View accessible aria-label={accessibilityLabel} style={styles.tile}>
+      {content}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
+  tile: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    minHeight: sizes.bar,
+    padding: spacing.sm,
+    borderRadius: radii.row,
+    borderWidth: sizes.border,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+}));
