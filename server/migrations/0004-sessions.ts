@@ -1,0 +1,45 @@
+export const statements = `
+create type match_request_state as enum ('searching', 'matched', 'expired', 'cancelled');
+create type session_state as enum ('card', 'active', 'revealPending', 'revealed', 'ended');
+create type session_end_reason as enum ('timeout', 'declined', 'left', 'blocked');
+
+create table sessions (
+  id uuid primary key references conversations,
+  state session_state not null default 'card',
+  common_interest_ids uuid[] not null,
+  icebreaker_count integer not null default 0,
+  created_at timestamptz not null,
+  started_at timestamptz,
+  ends_at timestamptz,
+  finished_at timestamptz,
+  end_reason session_end_reason,
+  next_deadline_at timestamptz,
+  thread_id uuid references conversations
+);
+create index on sessions (next_deadline_at) where next_deadline_at is not null;
+
+create table session_participants (
+  session_id uuid not null references sessions,
+  user_id uuid not null references users,
+  partner_id uuid not null references users,
+  alias text not null,
+  is_live boolean not null default true,
+  is_ready boolean not null default false,
+  is_muted boolean not null default false,
+  reveal_vote boolean,
+  matched_at timestamptz not null,
+  primary key (session_id, user_id)
+);
+create unique index on session_participants (user_id) where is_live;
+create index on session_participants (user_id, matched_at);
+
+create table match_requests (
+  id uuid primary key default gen_random_uuid(),
+  user_id uuid not null references users,
+  state match_request_state not null default 'searching',
+  session_id uuid references sessions,
+  created_at timestamptz not null
+);
+create unique index on match_requests (user_id) where state = 'searching';
+create index on match_requests (user_id, created_at);
+`;

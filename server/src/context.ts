@@ -1,0 +1,35 @@
+import type { Logger } from 'pino';
+import type { Clock } from './clock.js';
+import type { Config } from './config.js';
+import { createDatabase, createPool, type Database } from './db/database.js';
+import { createRateLimiter, type RateLimiter } from './http/rate-limiter.js';
+import { createMetrics, type Metrics } from './metrics.js';
+import { createSmtpMailer, type Mailer } from './modules/auth/mailer.js';
+import type { Pool } from 'pg';
+
+/** The dependencies of every service. An entry point may replace members with stand-ins. */
+export interface Context {
+  config: Config;
+  clock: Clock;
+  logger: Logger;
+  pool: Pool;
+  db: Database;
+  rateLimiter: RateLimiter;
+  metrics: Metrics;
+  mailer: Mailer;
+}
+
+export function createContext(config: Config, clock: Clock, logger: Logger): Context {
+  const pool = createPool(config.DATABASE_URL, config.DATABASE_POOL_SIZE, logger);
+  const db = createDatabase(pool);
+  return {
+    config,
+    clock,
+    logger,
+    pool,
+    db,
+    rateLimiter: createRateLimiter(config, pool),
+    metrics: createMetrics(),
+    mailer: createSmtpMailer(config),
+  };
+}
