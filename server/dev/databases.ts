@@ -31,7 +31,9 @@ async function runMaintenanceQuery(statement: string, values?: string[]) {
 
 export async function createDevDatabaseIfMissing(): Promise<void> {
   const name = decodeURIComponent(new URL(DEV_DATABASE_URL).pathname.slice(1));
-  const { rowCount } = await runMaintenanceQuery('select from pg_database where datname = $1', [name]);
+  const { rowCount } = await runMaintenanceQuery('select from pg_database where datname = $1', [
+    name,
+  ]);
   if (rowCount === 0) await runMaintenanceQuery(`create database ${pg.escapeIdentifier(name)}`);
 }
 

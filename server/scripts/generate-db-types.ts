@@ -1,22 +1,17 @@
-import { generate, PostgresDialect } from 'kysely-codegen';
-import { Kysely } from 'kysely';
+import { Cli } from 'kysely-codegen';
 import { createTemporaryDatabase } from '../dev/databases.js';
 
 const database = await createTemporaryDatabase();
-const dialect = new PostgresDialect();
-const db = new Kysely({
-  dialect: await dialect.createKyselyDialect({ connectionString: database.url }),
-});
 try {
-  await generate({
-    db,
-    dialect,
+  await new Cli().generate({
+    url: database.url,
+    dialect: 'postgres',
     camelCase: true,
     includePattern: 'public.*',
     outFile: 'src/db/schema.generated.ts',
+    logLevel: 'error',
     verify: process.argv.includes('--check'),
   });
 } finally {
-  await db.destroy();
   await database.drop();
 }

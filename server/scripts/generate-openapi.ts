@@ -1,6 +1,10 @@
 import { readFile, writeFile } from 'node:fs/promises';
 import { z } from 'zod';
-import { createDocument, type ZodOpenApiOperationObject, type ZodOpenApiPathsObject } from 'zod-openapi';
+import {
+  createDocument,
+  type ZodOpenApiOperationObject,
+  type ZodOpenApiPathsObject,
+} from 'zod-openapi';
 import { errorBodySchema } from '../src/errors.js';
 import type { Route } from '../src/http/route.js';
 import { LIMITS } from '../src/limits.js';
@@ -32,7 +36,10 @@ function describeOperation(route: Route): ZodOpenApiOperationObject {
     summary: route.summary,
     'x-access': route.access,
     security: route.access === 'visitor' ? [] : [{ bearerToken: [] }],
-    requestParams: { path: route.params, query: route.query },
+    requestParams: {
+      ...(route.params && { path: route.params }),
+      ...(route.query && { query: route.query }),
+    },
     requestBody: describeRequestBody(route),
     responses: {
       ...describeSuccess(route),

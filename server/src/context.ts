@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+import type { Pool } from 'pg';
 import type { Logger } from 'pino';
 import type { Clock } from './clock.js';
 import type { Config } from './config.js';
@@ -5,7 +7,7 @@ import { createDatabase, createPool, type Database } from './db/database.js';
 import { createRateLimiter, type RateLimiter } from './http/rate-limiter.js';
 import { createMetrics, type Metrics } from './metrics.js';
 import { createSmtpMailer, type Mailer } from './modules/auth/mailer.js';
-import type { Pool } from 'pg';
+import { SocketRegistry } from './realtime/socket-registry.js';
 
 /** The dependencies of every service. An entry point may replace members with stand-ins. */
 export interface Context {
@@ -16,6 +18,8 @@ export interface Context {
   db: Database;
   rateLimiter: RateLimiter;
   metrics: Metrics;
+  processId: string;
+  sockets: SocketRegistry;
   mailer: Mailer;
 }
 
@@ -30,6 +34,8 @@ export function createContext(config: Config, clock: Clock, logger: Logger): Con
     db,
     rateLimiter: createRateLimiter(config, pool),
     metrics: createMetrics(),
+    processId: randomUUID(),
+    sockets: new SocketRegistry(clock),
     mailer: createSmtpMailer(config),
   };
 }

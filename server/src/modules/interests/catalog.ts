@@ -38,7 +38,9 @@ export const catalogIcebreakers = [
   ...catalogInterests.flatMap(({ id, icebreakers }) =>
     icebreakers.map((text) => toIcebreaker(text, id)),
   ),
-  ...readDataFile('general-icebreakers', z.array(z.string())).map((text) => toIcebreaker(text, null)),
+  ...readDataFile('general-icebreakers', z.array(z.string())).map((text) =>
+    toIcebreaker(text, null),
+  ),
 ];
 
 const interestsById = new Map<string, Interest>(

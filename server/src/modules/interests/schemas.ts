@@ -4,8 +4,20 @@ import { idSchema, withErrorCode } from '../../validation.js';
 
 export const interestCategorySchema = z
   .enum([
-    'music', 'outdoors', 'books', 'screen', 'food', 'sports', 'games',
-    'arts', 'making', 'science', 'travel', 'nature', 'wellbeing', 'culture',
+    'music',
+    'outdoors',
+    'books',
+    'screen',
+    'food',
+    'sports',
+    'games',
+    'arts',
+    'making',
+    'science',
+    'travel',
+    'nature',
+    'wellbeing',
+    'culture',
   ])
   .meta({ id: 'InterestCategory' });
 

@@ -1,0 +1,53 @@
+import { sql } from 'kysely';
+import type { Database } from '../../db/database.js';
+import { createNotFoundError } from '../../errors.js';
+
+// SQL conditions on the user whose id is in `userColumn`, a table-qualified column name.
+
+export function isBlockedWith(viewerId: string, userColumn: string) {
+  return sql<boolean>`(
+    exists (select from blocks where owner_id = ${viewerId} and target_id = ${sql.ref(userColumn)})
+    or exists (select from blocks where target_id = ${viewerId} and owner_id = ${sql.ref(userColumn)})
+  )`;
+}
+
+/** The user is neither suspended, deleted nor blocked in either direction. */
+export function isVisibleTo(viewerId: string, userColumn: string) {
+  return sql<boolean>`(
+    (select status from users as subject where subject.id = ${sql.ref(userColumn)}) = 'active'
+    and not ${isBlockedWith(viewerId, userColumn)}
+  )`;
+}
+
+export function isMutedBy(viewerId: string, userColumn: string) {
+  return sql<boolean>`exists (
+    select from mutes where owner_id = ${viewerId} and target_id = ${sql.ref(userColumn)}
+  )`;
+}
+
+export function isFollowedBy(viewerId: string, userColumn: string) {
+  return sql<boolean>`exists (
+    select from follows as follow
+    where follow.follower_id = ${viewerId} and follow.followee_id = ${sql.ref(userColumn)}
+  )`;
+}
+
+/** The two users revealed their profiles to each other. */
+export function isMatchOf(viewerId: string, userColumn: string) {
+  return sql<boolean>`exists (
+    select from conversations as pair join threads as pair_thread using (id)
+    where pair.kind = 'thread' and pair_thread.origin = 'match'
+      and least(pair.user_a_id, pair.user_b_id) = least(${viewerId}::uuid, ${sql.ref(userColumn)})
+      and greatest(pair.user_a_id, pair.user_b_id) = greatest(${viewerId}::uuid, ${sql.ref(userColumn)})
+  )`;
+}
+
+/** Throws the uniform 404 unless `userId` has a profile that the viewer may see. */
+export async function assertUserVisible(db: Database, viewerId: string, userId: string) {
+  await db
+    .selectFrom('profiles')
+    .select('userId')
+    .where('userId', '=', userId)
+    .where(isVisibleTo(viewerId, 'profiles.userId'))
+    .executeTakeFirstOrThrow(createNotFoundError);
+}
