@@ -41,19 +41,14 @@ export function Chip({
   style,
 }: ChipProps) {
   const styles = useStyles();
-  const { colors, pastels } = useTheme();
+  const { pastels } = useTheme();
   const pastel = tone === 'primary' || tone === 'outlined' ? undefined : tone;
   const color = tone === 'primary' ? 'onPrimary' : 'text';
-  const fill = { primary: colors.primary, outlined: colors.transparent };
-  const backgroundColor =
-    tone === 'primary' || tone === 'outlined' ? fill[tone] : pastels[tone].fill;
-  const chipStyle = [
-    styles.chip,
-    styles[size],
-    { backgroundColor },
-    tone === 'outlined' && styles.outlined,
-    style,
-  ];
+  const toneStyle =
+    tone === 'primary' || tone === 'outlined'
+      ? styles[tone]
+      : { backgroundColor: pastels[tone].fill };
+  const chipStyle = [styles.chip, styles[size], toneStyle, style];
   const regularVariant = tone === 'outlined' ? 'chip' : 'labelSmall';
 
   const content = (
@@ -114,6 +109,7 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
   },
   regular: { minHeight: sizes.chip, gap: 6, paddingHorizontal: spacing.md },
   small: { minHeight: sizes.chipSmall, gap: spacing.xs, paddingHorizontal: 7 },
+  primary: { backgroundColor: colors.primary },
   outlined: { borderColor: colors.border },
   label: { flexShrink: 1 },
   group: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },

@@ -1,7 +1,6 @@
 import { ScrollView, StyleSheet } from 'react-native';
-import { sizes, spacing } from '../../tokens/layout';
+import { spacing } from '../../tokens/layout';
 import { Chip } from '../atoms/Chip';
-import { getHitSlop } from '../atoms/Touchable';
 
 interface FilterChipRowProps<Value extends string> {
   options: readonly { value: Value; label: string }[];
@@ -43,6 +42,7 @@ const styles = StyleSheet.create({
   content: {
     gap: spacing.sm,
     paddingHorizontal: spacing.gutter,
-    paddingVertical: getHitSlop(sizes.chip),
+    paddingTop: spacing.md,
+    paddingBottom: spacing.sm,
   },
 });

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { haptics } from '../../haptics';
 import { createStyles } from '../../theme/createStyles';
 import type { PastelName } from '../../tokens/colors';
+import { maxFontScale } from '../../tokens/typography';
 import { Icon, type IconName } from '../atoms/Icon';
 import { IconTile } from '../atoms/IconTile';
 import { selectionIndicators } from '../atoms/SelectionIndicators';
@@ -36,6 +37,8 @@ export function ListRow({
   trailing,
 }: ListRowProps) {
   const styles = useStyles();
+  // Large text needs the width of the decorative tile.
+  const isLargeText = useWindowDimensions().fontScale > maxFontScale.compact;
 
   function renderTrailing() {
     if (selection) {
@@ -48,7 +51,7 @@ export function ListRow({
 
   const content = (
     <>
-      {icon && <IconTile icon={icon} pastel={pastel} />}
+      {icon && !isLargeText && <IconTile icon={icon} pastel={pastel} />}
       <View style={styles.texts}>
         <Text variant="label" color={isDanger ? 'danger' : 'text'}>
           {title}

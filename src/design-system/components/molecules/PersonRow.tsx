@@ -57,12 +57,12 @@ export function PersonRow({
           accessibilityLabel={accessibilityLabel}
           onPress={() => onPress()}
           onLongPress={onLongPress}
-          style={styles.identity}
+          style={[styles.identity, styles.flexible]}
         >
           {identity}
         </Touchable>
       ) : (
-        <View style={styles.identity}>{identity}</View>
+        <View style={[styles.identity, styles.flexible]}>{identity}</View>
       )}
       {trailing}
     </View>
@@ -87,10 +87,16 @@ export function PersonRowSkeleton({ rowCount = 6 }: { rowCount?: number }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.md,
+  },
+  // At large text sizes `trailing` wraps to its own line instead of truncating the name.
+  flexible: { flexGrow: 1, flexBasis: '50%' },
   identity: {
-    flexGrow: 1,
-    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,

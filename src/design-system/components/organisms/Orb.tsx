@@ -10,7 +10,8 @@ import { OrbSurface } from './OrbSurface';
 const PULSE_PERIOD_MS = 4800;
 const PULSE_GROWTH = 0.03;
 const SCALE_DURATION_MS = 450;
-const LABEL_SIZE_RATIO = 0.32;
+/** Font size as a fraction of the diameter. */
+const LABEL_SIZE_RATIOS = { mark: 0.32, timer: 0.26 };
 const INNER_RING_RATIO = 1.26;
 
 /** An orb with rings occupies a square of `size * ORB_RING_RATIO`. */
@@ -20,6 +21,8 @@ interface OrbProps {
   /** The diameter of the sphere: 226 on Home, 148 on Welcome. */
   size: number;
   label?: string;
+  /** `timer` is smaller and has tabular digits. */
+  labelKind?: keyof typeof LABEL_SIZE_RATIOS;
   hasRings?: boolean;
   /** Animates the sphere to this scale and leaves the rings in position: 0.77 while searching. */
   scale?: number;
@@ -29,6 +32,7 @@ interface OrbProps {
 export function Orb({
   size,
   label,
+  labelKind = 'mark',
   hasRings = true,
   scale = 1,
   children,
@@ -38,7 +42,7 @@ export function Orb({
   const pulseStyle = useAnimatedStyle(() => ({
     transform: [{ scale: animatedScale.get() * (1 + pulse.get() * PULSE_GROWTH) }],
   }));
-  const fontSize = size * LABEL_SIZE_RATIO;
+  const fontSize = size * LABEL_SIZE_RATIOS[labelKind];
   const glow = { boxShadow: `0px 0px ${size * 0.26}px ${size * 0.03}px ${orbColors.glow}` };
 
   return (
@@ -58,7 +62,7 @@ export function Orb({
             color="onOrb"
             allowFontScaling={false}
             style={[
-              styles.label,
+              labelKind === 'timer' && styles.timer,
               { fontSize, lineHeight: fontSize * 1.2, letterSpacing: fontSize * -0.03 },
             ]}
           >
@@ -82,5 +86,5 @@ const styles = StyleSheet.create({
   innerRing: { borderColor: orbColors.innerRing },
   rim: { borderColor: orbColors.rim },
   sphere: { borderRadius: radii.round, backgroundColor: orbColors.base },
-  label: { fontVariant: ['tabular-nums'] },
+  timer: { fontVariant: ['tabular-nums'] },
 });
