@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { z } from 'zod';
 import { ApiError } from '../errors.js';
 import { idSchema, timeSchema } from '../validation.js';
@@ -35,4 +36,10 @@ export function toPage<Row>(rows: Row[], pageSize: number, getKeyset: (row: Row)
       ? Buffer.from(`${keyset.time.toISOString()} ${keyset.id}`).toString('base64url')
       : null,
   };
+}
+
+/** The condition for the rows that follow `keyset` in a list that is ordered newest first. */
+export function isBeforeKeyset(timeColumn: string, idColumn: string, keyset: Keyset | undefined) {
+  if (!keyset) return sql<boolean>`true`;
+  return sql<boolean>`(${sql.ref(timeColumn)}, ${sql.ref(idColumn)}) < (${keyset.time}, ${keyset.id})`;
 }
