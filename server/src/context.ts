@@ -7,6 +7,7 @@ import { createDatabase, createPool, type Database } from './db/database.js';
 import { createRateLimiter, type RateLimiter } from './http/rate-limiter.js';
 import { createMetrics, type Metrics } from './metrics.js';
 import { createSmtpMailer, type Mailer } from './modules/auth/mailer.js';
+import { createPushSender, type PushSender } from './modules/push/sender.js';
 import { SocketRegistry } from './realtime/socket-registry.js';
 
 /** The dependencies of every service. An entry point may replace members with stand-ins. */
@@ -21,6 +22,7 @@ export interface Context {
   processId: string;
   sockets: SocketRegistry;
   mailer: Mailer;
+  pushSender: PushSender;
 }
 
 export function createContext(config: Config, clock: Clock, logger: Logger): Context {
@@ -37,5 +39,6 @@ export function createContext(config: Config, clock: Clock, logger: Logger): Con
     processId: randomUUID(),
     sockets: new SocketRegistry(clock),
     mailer: createSmtpMailer(config),
+    pushSender: createPushSender(config, db, logger),
   };
 }

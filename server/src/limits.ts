@@ -40,4 +40,5 @@ export const LIMITS = {
   requestMaxBytes: 64 * 1024,
   typingIntervalSeconds: 2,
   pageSize: 20,
+  messagePageSize: 50,
 } as const;

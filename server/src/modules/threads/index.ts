@@ -1,3 +1,4 @@
 import type { ServerModule } from '../server-module.js';
+import { threadRoutes } from './routes.js';
 
-export const threadsModule: ServerModule = {};
+export const threadsModule: ServerModule = { routes: threadRoutes };

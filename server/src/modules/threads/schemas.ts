@@ -1,5 +1,7 @@
 import { z } from 'zod';
-import { idSchema, timeSchema } from '../../validation.js';
+import { createPageSchema, pageQuerySchema } from '../../http/pagination.js';
+import { LIMITS } from '../../limits.js';
+import { createTextSchema, idSchema, timeSchema } from '../../validation.js';
 import { messageSchema, participantSchema } from '../messages/schemas.js';
 import { personSchema } from '../people/person.js';
 
@@ -26,6 +28,85 @@ export const threadSchema = z
     isMuted: z.boolean(),
   })
   .meta({ id: 'Thread' });
+
+export const inboxQuerySchema = pageQuerySchema.extend({
+  filter: z.enum(['all', 'matches', 'unread', 'requests']).default('all'),
+});
+
+export const unreadSummarySchema = z
+  .object({
+    unreadCount: z.int().describe('Unread threads, not counting muted ones and requests.'),
+    requestCount: z.int(),
+  })
+  .meta({ id: 'UnreadSummary' });
+
+export const searchQuerySchema = pageQuerySchema.extend({
+  query: createTextSchema(1, LIMITS.searchQueryMaxLength),
+});
+
+export const searchResultSchema = z
+  .object({
+    thread: threadSchema,
+    message: messageSchema.nullable().describe("Null when the partner's name matched."),
+  })
+  .meta({ id: 'ThreadSearchResult' });
+
+export const recipientQuerySchema = pageQuerySchema.extend({
+  query: createTextSchema(0, LIMITS.searchQueryMaxLength).default(''),
+});
+
+export const recipientSchema = z
+  .object({ person: personSchema, isMatch: z.boolean() })
+  .meta({ id: 'Recipient' });
+
+export const threadLookupSchema = z
+  .object({
+    thread: threadSchema.nullable(),
+    partner: personSchema,
+    canMessage: z.boolean(),
+    myHandle: threadSchema.shape.myHandle,
+  })
+  .meta({ id: 'ThreadLookup' });
+
+export const threadChangesSchema = z
+  .object({ isMarkedUnread: z.boolean(), isMuted: z.boolean(), isHidden: z.boolean() })
+  .partial();
+
+export const sequenceSchema = z.int32().min(0);
+const sequenceParameterSchema = z.coerce.number().pipe(sequenceSchema);
+
+export const historyQuerySchema = z.object({
+  cursor: z
+    .string()
+    .regex(/^\d{1,9}$/)
+    .optional(),
+  afterSequence: sequenceParameterSchema
+    .optional()
+    .describe('Selects the page that directly follows this sequence.'),
+  aroundSequence: sequenceParameterSchema
+    .optional()
+    .describe('Selects the page that has this sequence in its middle.'),
+});
+
+export const historyPageSchema = createPageSchema(messageSchema)
+  .extend({ hasNewer: z.boolean().describe('Newer messages exist; get them with afterSequence.') })
+  .meta({ id: 'MessagePage' });
+
+export const messageParamsSchema = z.object({ id: idSchema, messageId: idSchema });
+
+const SINGLE_EMOJI_PATTERN = new RegExp('^\\p{RGI_Emoji}$', 'v');
+
+export const reactionInputSchema = z.object({
+  emoji: z
+    .string()
+    .refine((text) => SINGLE_EMOJI_PATTERN.test(text), 'must be exactly one emoji')
+    .nullable(),
+});
+
+export type Thread = z.infer<typeof threadSchema>;
+export type InboxQuery = z.infer<typeof inboxQuerySchema>;
+export type SearchQuery = z.infer<typeof searchQuerySchema>;
+export type HistoryQuery = z.infer<typeof historyQuerySchema>;
 
 const threadId = idSchema;
 
