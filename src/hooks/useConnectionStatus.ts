@@ -1,0 +1,6 @@
+import { useSyncExternalStore } from 'react';
+import { type ConnectionStatus, realtimeClient } from '../services/realtime/realtimeClient';
+
+export function useConnectionStatus(): ConnectionStatus {
+  return useSyncExternalStore(realtimeClient.onStatusChange, realtimeClient.getStatus);
+}

@@ -1,0 +1,849 @@
+// Generated from server/openapi.json by `npm run generate:api`. Do not edit.
+
+export interface paths {
+    "/health": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Report that the process is running */
+        get: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Success */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            /** @constant */
+                            status: "ok";
+                        };
+                    };
+                };
+                /** @description Error */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorBody"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/ready": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Report that the process is connected to PostgreSQL and accepts sockets */
+        get: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Success */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            /** @constant */
+                            status: "ok";
+                        };
+                    };
+                };
+                /** @description Error */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorBody"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/email/request": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** E-mail a sign-in code */
+        post: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "application/json": {
+                        email: string;
+                    };
+                };
+            };
+            responses: {
+                /** @description Success */
+                204: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content?: never;
+                };
+                /** @description Error */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorBody"];
+                    };
+                };
+            };
+        };
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/email/verify": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Exchange a sign-in code for a bearer token */
+        post: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "application/json": {
+                        email: string;
+                        code: string;
+                    };
+                };
+            };
+            responses: {
+                /** @description Success */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["SignInResult"];
+                    };
+                };
+                /** @description Error */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorBody"];
+                    };
+                };
+            };
+        };
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/signout": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Revoke the bearer token and its push registration */
+        post: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Success */
+                204: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content?: never;
+                };
+                /** @description Error */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorBody"];
+                    };
+                };
+            };
+        };
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/me": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get the caller's account and profile */
+        get: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Success */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Account"];
+                    };
+                };
+                /** @description Error */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorBody"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/me/profile": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Finish onboarding */
+        put: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "application/json": components["schemas"]["ProfileInput"];
+                };
+            };
+            responses: {
+                /** @description Success */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Account"];
+                    };
+                };
+                /** @description Error */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorBody"];
+                    };
+                };
+            };
+        };
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        /** Change profile fields and preferences */
+        patch: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "application/json": components["schemas"]["ProfileChanges"];
+                };
+            };
+            responses: {
+                /** @description Success */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Account"];
+                    };
+                };
+                /** @description Error */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorBody"];
+                    };
+                };
+            };
+        };
+        trace?: never;
+    };
+    "/interests": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the whole interest catalog */
+        get: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Success */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            items: components["schemas"]["CatalogInterest"][];
+                            nextCursor: string | null;
+                        };
+                    };
+                };
+                /** @description Error */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorBody"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+}
+export type webhooks = Record<string, never>;
+export interface components {
+    schemas: {
+        ProfileInput: {
+            /** @description 2 to 30 user-perceived characters. */
+            displayName: string;
+            /** @description 0 to 200 user-perceived characters. */
+            bio?: string;
+            photoKey?: string | null;
+            interestIds: string[];
+            isAnonymous?: boolean;
+            dmPolicy?: components["schemas"]["DmPolicy"];
+            sendsReadReceipts?: boolean;
+            hidesOffensiveWords?: boolean;
+            notifiesDirectMessages?: boolean;
+            notifiesMatches?: boolean;
+            notifiesReveals?: boolean;
+            birthYear: number;
+            /** @description Must be true when the user turns 18 in the current year. */
+            hasHadBirthday?: boolean;
+            /** @constant */
+            acceptedTerms: true;
+        };
+        /** @enum {string} */
+        DmPolicy: "everyone" | "followsAndMatches" | "matchesOnly" | "none";
+        ProfileChanges: {
+            /** @description 2 to 30 user-perceived characters. */
+            displayName?: string;
+            /** @description 0 to 200 user-perceived characters. */
+            bio?: string;
+            photoKey?: string | null;
+            interestIds?: string[];
+            isAnonymous?: boolean;
+            dmPolicy?: components["schemas"]["DmPolicy"];
+            sendsReadReceipts?: boolean;
+            hidesOffensiveWords?: boolean;
+            notifiesDirectMessages?: boolean;
+            notifiesMatches?: boolean;
+            notifiesReveals?: boolean;
+        };
+        Message: components["schemas"]["TextMessage"] | components["schemas"]["IcebreakerMessage"] | components["schemas"]["RevealMessage"];
+        TextMessage: {
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            kind: "text";
+            /** Format: uuid */
+            id: string;
+            /** @description 1 for the first message of a conversation, then without gaps. */
+            sequence: number;
+            /** Format: date-time */
+            sentAt: string;
+            sender: components["schemas"]["Participant"];
+            /** @description Null on the partner's messages. */
+            clientMessageId: string | null;
+            body: string | null;
+            media: components["schemas"]["MediaRef"] | null;
+            replyTo: components["schemas"]["ReplyPreview"] | null;
+            reactions: {
+                me: string | null;
+                partner: string | null;
+            };
+            isUnsent: boolean;
+        };
+        /** @enum {string} */
+        Participant: "me" | "partner";
+        MediaRef: {
+            key: string;
+            type: components["schemas"]["MediaType"];
+            bytes: number;
+            durationSec: number | null;
+            width: number | null;
+            height: number | null;
+            /** @description A data URI of a tiny version of the picture. */
+            placeholder: string | null;
+            waveform: number[] | null;
+            /** @description Signed, expiring and relative to the API address. */
+            url: string;
+            /** @description A small photo, or the poster frame of a video. */
+            thumbnailUrl: string | null;
+        };
+        /** @enum {string} */
+        MediaType: "photo" | "video" | "voice";
+        ReplyPreview: {
+            /** Format: uuid */
+            id: string;
+            sequence: number;
+            sender: components["schemas"]["Participant"];
+            body: string | null;
+            mediaType: components["schemas"]["MediaType"] | null;
+            isUnsent: boolean;
+        };
+        IcebreakerMessage: {
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            kind: "icebreaker";
+            /** Format: uuid */
+            id: string;
+            /** @description 1 for the first message of a conversation, then without gaps. */
+            sequence: number;
+            /** Format: date-time */
+            sentAt: string;
+            /** Format: uuid */
+            icebreakerId: string;
+            question: string;
+            interest: components["schemas"]["Interest"] | null;
+            /** @description 1 for the first ice-breaker of its session. */
+            position: number;
+            answers: {
+                me: boolean | null;
+                /** @description Null until both have answered. */
+                partner: boolean | null;
+            };
+        };
+        Interest: {
+            /** Format: uuid */
+            id: string;
+            slug: string;
+            name: string;
+            category: components["schemas"]["InterestCategory"];
+        };
+        /** @enum {string} */
+        InterestCategory: "music" | "outdoors" | "books" | "screen" | "food" | "sports" | "games" | "arts" | "making" | "science" | "travel" | "nature" | "wellbeing" | "culture";
+        RevealMessage: {
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            kind: "reveal";
+            /** Format: uuid */
+            id: string;
+            /** @description 1 for the first message of a conversation, then without gaps. */
+            sequence: number;
+            /** Format: date-time */
+            sentAt: string;
+            /** Format: uuid */
+            sessionId: string;
+            myAlias: string;
+            partnerAlias: string;
+        };
+        /** @enum {string} */
+        ErrorCode: "malformed_request" | "unauthorized" | "invalid_code" | "invalid_apple_token" | "forbidden" | "suspended" | "profile_required" | "dm_not_allowed" | "not_found" | "session_closed" | "thread_read_only" | "already_answered" | "already_voted" | "report_resolved" | "block_permanent" | "payload_too_large" | "invalid_input" | "text_too_long" | "underage" | "age_confirmation_required" | "too_few_interests" | "too_many_interests" | "invalid_attachment" | "too_many_photos" | "unsupported_media" | "photo_too_large" | "video_too_large" | "video_too_long" | "voice_too_long" | "rate_limited" | "resend_too_soon" | "internal_error" | "mail_unavailable" | "storage_unavailable" | "apple_unavailable" | "service_unavailable";
+        MatchRequest: {
+            /** Format: uuid */
+            id: string;
+            /** @enum {string} */
+            state: "searching" | "matched" | "expired" | "cancelled";
+            /** Format: date-time */
+            createdAt: string;
+            /** Format: date-time */
+            expiresAt: string;
+            sessionId: string | null;
+        };
+        ErrorBody: {
+            code: components["schemas"]["ErrorCode"];
+            message: string;
+            suspension?: components["schemas"]["Suspension"];
+            /** @description Sent when a suspended user signs in. */
+            token?: string;
+        };
+        Suspension: {
+            reason: string;
+            endsAt: string | null;
+            contact: string;
+        };
+        SignInResult: {
+            token: string;
+            account: components["schemas"]["Account"];
+        };
+        Account: {
+            /** Format: uuid */
+            id: string;
+            email: string | null;
+            /** @enum {string} */
+            role: "member" | "moderator";
+            supportEmail: string;
+            profile: components["schemas"]["OwnProfile"] | null;
+        };
+        OwnProfile: {
+            displayName: string;
+            anonymousHandle: string;
+            photo: components["schemas"]["MediaRef"] | null;
+            birthYear: number;
+            bio: string;
+            interests: components["schemas"]["Interest"][];
+            isAnonymous: boolean;
+            dmPolicy: components["schemas"]["DmPolicy"];
+            sendsReadReceipts: boolean;
+            hidesOffensiveWords: boolean;
+            notifiesDirectMessages: boolean;
+            notifiesMatches: boolean;
+            notifiesReveals: boolean;
+        };
+        CatalogInterest: {
+            /** Format: uuid */
+            id: string;
+            slug: string;
+            name: string;
+            category: components["schemas"]["InterestCategory"];
+            synonyms: string[];
+            openingLine: string;
+            memberCount: number;
+        };
+        ClientFrame: {
+            /** @constant */
+            type: "auth";
+            token: string;
+        } | {
+            /** @constant */
+            type: "ping";
+        } | {
+            /** @constant */
+            type: "typing";
+            /** Format: uuid */
+            sessionId?: string;
+            /** Format: uuid */
+            threadId?: string;
+        } | {
+            /** @constant */
+            type: "message.send";
+            clientMessageId: string;
+            /** Format: uuid */
+            sessionId: string;
+            /** @description 1 to 500 user-perceived characters. */
+            body: string;
+        } | {
+            /** @constant */
+            type: "message.send";
+            clientMessageId: string;
+            /** Format: uuid */
+            threadId: string;
+            body?: string | null;
+            mediaKey?: string | null;
+            replyToId?: string | null;
+        };
+        ServerEvent: {
+            /** @constant */
+            type: "ready";
+            /** Format: date-time */
+            serverTime: string;
+        } | {
+            /** @constant */
+            type: "pong";
+            /** Format: date-time */
+            serverTime: string;
+        } | {
+            /** @constant */
+            type: "account.updated";
+            /** Format: date-time */
+            serverTime: string;
+        } | {
+            /** @constant */
+            type: "typing";
+            /** Format: uuid */
+            sessionId?: string;
+            /** Format: uuid */
+            threadId?: string;
+            /** Format: date-time */
+            serverTime: string;
+        } | {
+            /** @constant */
+            type: "message.ack";
+            clientMessageId: string;
+            /** Format: uuid */
+            sessionId?: string;
+            /** Format: uuid */
+            threadId?: string;
+            message: components["schemas"]["Message"];
+            /** Format: date-time */
+            serverTime: string;
+        } | {
+            /** @constant */
+            type: "message.error";
+            clientMessageId: string;
+            code: components["schemas"]["ErrorCode"];
+            message: string;
+            /** Format: date-time */
+            serverTime: string;
+        } | {
+            /** @constant */
+            type: "match.request";
+            matchRequest: components["schemas"]["MatchRequest"];
+            /** Format: date-time */
+            serverTime: string;
+        } | {
+            /** @constant */
+            type: "match.found";
+            /** Format: uuid */
+            sessionId: string;
+            /** Format: date-time */
+            serverTime: string;
+        } | {
+            /** @constant */
+            type: "session.ready";
+            /** Format: uuid */
+            sessionId: string;
+            participant: components["schemas"]["Participant"];
+            /** Format: date-time */
+            serverTime: string;
+        } | {
+            /** @constant */
+            type: "session.start";
+            /** Format: uuid */
+            sessionId: string;
+            /** Format: date-time */
+            startedAt: string;
+            /** Format: date-time */
+            endsAt: string;
+            /** Format: date-time */
+            revealEndsAt: string;
+            /** Format: date-time */
+            serverTime: string;
+        } | {
+            /** @constant */
+            type: "message";
+            /** Format: uuid */
+            sessionId: string;
+            message: components["schemas"]["Message"];
+            /** Format: date-time */
+            serverTime: string;
+        } | {
+            /** @constant */
+            type: "icebreaker";
+            /** Format: uuid */
+            sessionId: string;
+            message: components["schemas"]["Message"];
+            /** Format: date-time */
+            serverTime: string;
+        } | {
+            /** @constant */
+            type: "answer";
+            /** Format: uuid */
+            sessionId: string;
+            message: components["schemas"]["Message"];
+            /** Format: date-time */
+            serverTime: string;
+        } | {
+            /** @constant */
+            type: "session.presence";
+            /** Format: uuid */
+            sessionId: string;
+            isPartnerConnected: boolean;
+            /** Format: date-time */
+            serverTime: string;
+        } | {
+            /** @constant */
+            type: "session.muted";
+            /** Format: uuid */
+            sessionId: string;
+            isMuted: boolean;
+            /** Format: date-time */
+            serverTime: string;
+        } | {
+            /** @constant */
+            type: "reveal.prompt";
+            /** Format: uuid */
+            sessionId: string;
+            /** Format: date-time */
+            revealEndsAt: string;
+            /** Format: date-time */
+            serverTime: string;
+        } | {
+            /** @constant */
+            type: "reveal.vote";
+            /** Format: uuid */
+            sessionId: string;
+            reveal: boolean;
+            /** Format: date-time */
+            serverTime: string;
+        } | {
+            /** @constant */
+            type: "session.revealed";
+            /** Format: uuid */
+            sessionId: string;
+            /** Format: uuid */
+            threadId: string;
+            /** Format: date-time */
+            serverTime: string;
+        } | {
+            /** @constant */
+            type: "session.ended";
+            /** Format: uuid */
+            sessionId: string;
+            /** Format: date-time */
+            serverTime: string;
+        } | {
+            /** @constant */
+            type: "dm.message";
+            /** Format: uuid */
+            threadId: string;
+            message: components["schemas"]["Message"];
+            /** Format: date-time */
+            serverTime: string;
+        } | {
+            /** @constant */
+            type: "dm.updated";
+            /** Format: uuid */
+            threadId: string;
+            message: components["schemas"]["Message"];
+            /** Format: date-time */
+            serverTime: string;
+        } | {
+            /** @constant */
+            type: "dm.read";
+            /** Format: uuid */
+            threadId: string;
+            reader: components["schemas"]["Participant"];
+            sequence: number;
+            /** Format: date-time */
+            serverTime: string;
+        } | {
+            /** @constant */
+            type: "thread.updated";
+            /** Format: uuid */
+            threadId: string;
+            /** Format: date-time */
+            serverTime: string;
+        };
+    };
+    responses: never;
+    parameters: never;
+    requestBodies: never;
+    headers: never;
+    pathItems: never;
+}
+export type $defs = Record<string, never>;
+export type operations = Record<string, never>;

@@ -1,0 +1,10 @@
+import { getApiBaseUrl } from './apiBaseUrl';
+import { tokenStore } from './tokenStore';
+
+/** The implementations that run on a phone. Each member's interface is in its own file. */
+export const nativeDeviceServices = {
+  getApiBaseUrl,
+  tokenStore,
+};
+
+export type DeviceServices = typeof nativeDeviceServices;

@@ -1,0 +1,61 @@
+import { onlineManager } from '@tanstack/react-query';
+import { AppState } from 'react-native';
+import { refreshAccount, setCachedAccount } from './api/account';
+import { onRequestSettled, setApiBaseUrl } from './api/client';
+import { useAppearanceStore } from './appearanceStore';
+import { clearAuthSession, onSignOut, restoreAuthSession } from './auth/authSession';
+import { getAuthToken } from './auth/authStore';
+import { monitorConnectivity } from './connectivity';
+import type { DeviceServices } from './device/deviceServices';
+import { resyncQueries } from './query/queryClient';
+import {
+  deletePersistedQueryCache,
+  persistQueryCache,
+  restoreQueryCache,
+} from './query/queryPersistence';
+import { realtimeClient } from './realtime/realtimeClient';
+
+/**
+ * Restores what the phone has saved, without a request, and connects the services to each other.
+ * Resolves to the function that stops them.
+ */
+export async function startServices(deviceServices: DeviceServices): Promise<() => void> {
+  setApiBaseUrl(deviceServices.getApiBaseUrl());
+  await Promise.all([restoreQueryCache(), useAppearanceStore.persist.rehydrate()]);
+
+  const subscriptions = [
+    onSignOut(realtimeClient.disconnect),
+    onSignOut(() => void deletePersistedQueryCache()),
+    await restoreAuthSession(deviceServices.tokenStore),
+    persistQueryCache(),
+    monitorConnectivity(),
+    ...monitorAccountStatus(),
+    realtimeClient.onResync(() => void resyncQueries()),
+    onlineManager.subscribe((isOnline) => isOnline && realtimeClient.retry()),
+    onForeground(realtimeClient.resumeFromBackground),
+  ];
+  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+}
+
+function monitorAccountStatus(): (() => void)[] {
+  return [
+    onRequestSettled(({ token, error }) => {
+      // A late response to an earlier account says nothing about this one.
+      if (token === null || token !== getAuthToken()) return;
+      if (error?.code === 'unauthorized') clearAuthSession();
+      if (error?.body?.suspension) setCachedAccount({ suspension: error.body.suspension });
+    }),
+    realtimeClient.onRejected((reason) => {
+      if (reason === 'tokenRevoked') clearAuthSession();
+      else void refreshAccount();
+    }),
+    realtimeClient.subscribe('account.updated', () => void refreshAccount()),
+  ];
+}
+
+function onForeground(listener: () => void): () => void {
+  const subscription = AppState.addEventListener('change', (state) => {
+    if (state === 'active') listener();
+  });
+  return () => subscription.remove();
+}

@@ -1,0 +1,15 @@
+import { countGraphemes } from 'unicode-segmenter/grapheme';
+
+/** Counts as the server does: user-perceived characters, without surrounding white space. */
+export function countCharacters(text: string): number {
+  return countGraphemes(text.trim());
+}
+
+/** Keeps only the digits of `text`, reading Arabic, Persian and full-width digits as 0 to 9. */
+export function extractDigits(text: string): string {
+  return text
+    .replace(/[\u0660-\u0669\u06F0-\u06F9\uFF10-\uFF19]/g, (digit) =>
+      String(digit.charCodeAt(0) % 16),
+    )
+    .replace(/\D/g, '');
+}
