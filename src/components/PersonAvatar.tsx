@@ -1,0 +1,18 @@
+import { Avatar, type AvatarProps } from '../design-system';
+import { resolveApiUrl } from '../services/api/client';
+import type { Schemas } from '../services/api/types';
+
+type Person = Pick<AvatarProps, 'name' | 'appearance'> & { photo: Schemas['MediaRef'] | null };
+
+/** Converts a person from the API to the props of `Avatar`, which `PersonRow` also takes. */
+export function toAvatarProps({ name, appearance, photo }: Person): AvatarProps {
+  return {
+    name,
+    appearance,
+    photo: photo && { ...photo, thumbnailUrl: resolveApiUrl(photo.thumbnailUrl ?? photo.url) },
+  };
+}
+
+export function PersonAvatar({ person, size }: { person: Person; size?: number }) {
+  return <Avatar {...toAvatarProps(person)} size={size} />;
+}

@@ -1,0 +1,43 @@
+import type { StackCardStyleInterpolator, StackNavigationOptions } from '@react-navigation/stack';
+import type { ReactNode } from 'react';
+import { Animated, Easing } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { motion, spacing } from '../design-system';
+import { Stack } from './Stack';
+
+const transition = {
+  animation: 'timing',
+  config: { duration: motion.screenDurationMs, easing: Easing.out(Easing.cubic) },
+} as const;
+
+const interpolateFadeAndSlide: StackCardStyleInterpolator = ({
+  current: { progress },
+  inverted,
+}) => ({
+  cardStyle: {
+    opacity: progress,
+    transform: [
+      {
+        translateX: Animated.multiply(
+          progress.interpolate({ inputRange: [0, 1], outputRange: [spacing.giant, 0] }),
+          inverted,
+        ),
+      },
+    ],
+  },
+});
+
+const screenOptions: StackNavigationOptions = {
+  headerShown: false,
+  cardStyle: { flex: 1 },
+  cardStyleInterpolator: interpolateFadeAndSlide,
+  transitionSpec: { open: transition, close: transition },
+};
+
+/** A stack with the app's transition. Screens draw their own headers. */
+export function AppStack({ children }: { children: ReactNode }) {
+  const animation = useReducedMotion() ? 'none' : 'default';
+  return (
+    <Stack.Navigator screenOptions={{ ...screenOptions, animation }}>{children}</Stack.Navigator>
+  );
+}

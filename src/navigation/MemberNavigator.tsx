@@ -1,0 +1,43 @@
+import { useMember } from '../contexts/AccountContext';
+import { useRealtimeConnection } from '../hooks/useRealtimeConnection';
+import { renderFeedScreens } from '../screens/feed/routes';
+import { InboxListeners, renderInboxScreens } from '../screens/inbox/routes';
+import { renderInterestsScreens } from '../screens/interests/routes';
+import { MatchListeners, renderMatchScreens } from '../screens/match/routes';
+import { renderModerationScreens } from '../screens/moderation/routes';
+import { renderEditInterestsScreen } from '../screens/onboarding/routes';
+import { renderProfileScreens } from '../screens/profile/routes';
+import {
+  renderLegalScreens,
+  renderSettingsScreens,
+  SettingsListeners,
+} from '../screens/settings/routes';
+import { AppStack } from './AppStack';
+import { Stack } from './Stack';
+import { TabNavigator } from './TabNavigator';
+
+export function MemberNavigator() {
+  const { role } = useMember();
+  useRealtimeConnection();
+
+  // The listeners follow the stack, so that navigationRef is ready when their effects run.
+  return (
+    <>
+      <AppStack>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        {renderMatchScreens()}
+        {renderFeedScreens()}
+        {renderInterestsScreens()}
+        {renderInboxScreens()}
+        {renderProfileScreens()}
+        {renderEditInterestsScreen()}
+        {renderSettingsScreens()}
+        {renderLegalScreens()}
+        {role === 'moderator' && renderModerationScreens()}
+      </AppStack>
+      <MatchListeners />
+      <InboxListeners />
+      <SettingsListeners />
+    </>
+  );
+}

@@ -1,0 +1,27 @@
+import type { LinkingOptions } from '@react-navigation/native';
+import type { RootStackParamList } from './types';
+
+/** The `quindi://` links. A linked screen opens above the tabs, so Back stays in the app. */
+export const linking: LinkingOptions<RootStackParamList> = {
+  prefixes: ['quindi://'],
+  config: {
+    initialRouteName: 'Tabs',
+    screens: {
+      Tabs: {
+        screens: { Match: '', Feed: 'feed', Interests: 'interests', Inbox: 'inbox', You: 'you' },
+      },
+      Session: 'sessions/:sessionId',
+      RecentChats: 'recent-chats',
+      Thread: { path: 'threads/:threadId?', parse: { focusSequence: Number } },
+      NewMessage: 'new-message',
+      ComposePost: 'compose',
+      Interest: 'interests/:interestId',
+      Profile: 'users/:userId',
+      FollowList: 'users/:userId/:kind',
+      EditProfile: 'you/edit',
+      EditInterests: 'you/interests',
+      Settings: 'settings',
+      ModerationQueue: 'moderation',
+    },
+  },
+};

@@ -1,0 +1,45 @@
+import { useEffect } from 'react';
+import { DiscardChangesSheet } from '../../components/DiscardChangesSheet';
+import { InterestPicker } from '../../components/InterestPicker';
+import { OfflineBanner } from '../../components/OfflineBanner';
+import { FormScrollView, Screen, ScreenHeader, Text } from '../../design-system';
+import type { ScreenProps } from '../../navigation/types';
+import { LIMITS } from '../../services/api/limits.generated';
+import { InterestsFooter } from './components/InterestsFooter';
+import { useInterestsForm } from './hooks/useInterestsForm';
+
+export function EditInterestsScreen({ navigation }: ScreenProps<'EditInterests'>) {
+  const form = useInterestsForm();
+
+  useEffect(() => {
+    if (form.isSaved) navigation.goBack();
+  }, [form.isSaved, navigation]);
+
+  return (
+    <Screen>
+      <ScreenHeader title="Your interests" onBack={() => navigation.goBack()} />
+      <OfflineBanner message="You’re offline. You can save once you’re back." />
+      <FormScrollView
+        footer={
+          <InterestsFooter
+            selectedCount={form.selectedIds.length}
+            isSaving={form.isSaving}
+            onSave={form.save}
+          />
+        }
+      >
+        <Text color="secondary">
+          Pick {LIMITS.interestMinCount} to {LIMITS.interestMaxCount}. They shape your matches and
+          your feed.
+        </Text>
+        <InterestPicker
+          selectedIds={form.selectedIds}
+          onChange={form.setSelectedIds}
+          maxCount={LIMITS.interestMaxCount}
+          featured={{ title: 'Yours now', ids: form.initialIds }}
+        />
+      </FormScrollView>
+      <DiscardChangesSheet hasChanges={form.hasUnsavedChanges} />
+    </Screen>
+  );
+}

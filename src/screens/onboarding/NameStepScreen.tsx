@@ -1,0 +1,59 @@
+import { usePrefetchQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { FormIntro } from '../../components/FormIntro';
+import { Button, ConfirmSheet, TextField } from '../../design-system';
+import type { ScreenProps } from '../../navigation/types';
+import { interestCatalogQueryOptions } from '../../services/api/interestCatalog';
+import { LIMITS } from '../../services/api/limits.generated';
+import { signOut } from '../../services/auth/authSession';
+import { getDisplayNameError } from '../../utils/displayName';
+import { countCharacters } from '../../utils/text';
+import { StepLayout } from './components/StepLayout';
+import { updateDraft, useOnboardingDraft } from './onboardingDraft';
+
+export function NameStepScreen({ navigation }: ScreenProps<'OnboardingName'>) {
+  const displayName = useOnboardingDraft((draft) => draft.displayName);
+  const [hasSubmitted, setHasSubmitted] = useState(false);
+  const [isConfirmingExit, setIsConfirmingExit] = useState(false);
+  usePrefetchQuery(interestCatalogQueryOptions);
+  const nameError = getDisplayNameError(displayName);
+
+  function submit(): void {
+    setHasSubmitted(true);
+    if (nameError === null) navigation.navigate('OnboardingAge');
+  }
+
+  return (
+    <StepLayout
+      step={1}
+      onBack={() => setIsConfirmingExit(true)}
+      footer={<Button label="Continue" onPress={submit} />}
+    >
+      <FormIntro title="What should we call you?">
+        You start out anonymous. Your name and photo show only when you choose to reveal them.
+      </FormIntro>
+      <TextField
+        label="Your name"
+        placeholder="First name or nickname"
+        value={displayName}
+        onChangeText={(text) => updateDraft({ displayName: text })}
+        onSubmitEditing={submit}
+        error={hasSubmitted ? nameError : null}
+        counter={{ count: countCharacters(displayName), limit: LIMITS.displayNameMaxLength }}
+        autoComplete="given-name"
+        autoCapitalize="words"
+        autoCorrect={false}
+        enterKeyHint="next"
+      />
+      <ConfirmSheet
+        isOpen={isConfirmingExit}
+        onClose={() => setIsConfirmingExit(false)}
+        title="Sign out?"
+        message="Your answers so far won’t be saved. You can sign in and start again any time."
+        confirmLabel="Sign out"
+        cancelLabel="Keep going"
+        onConfirm={() => void signOut()}
+      />
+    </StepLayout>
+  );
+}

@@ -1,0 +1,26 @@
+import { create } from 'zustand';
+import { onSignOut } from '../../services/auth/authSession';
+
+interface OnboardingDraft {
+  displayName: string;
+  birthYearText: string;
+  hasHadBirthday: boolean;
+  /** Set when the server, whose year can differ from the phone's, asked for the confirmation. */
+  isBirthdayRequested: boolean;
+  hasAcceptedTerms: boolean;
+  interestIds: string[];
+}
+
+/** The answers of all three steps, so that going back loses none of them. */
+export const useOnboardingDraft = create<OnboardingDraft>(() => ({
+  displayName: '',
+  birthYearText: '',
+  hasHadBirthday: false,
+  isBirthdayRequested: false,
+  hasAcceptedTerms: false,
+  interestIds: [],
+}));
+
+export const updateDraft = useOnboardingDraft.setState;
+
+onSignOut(() => updateDraft(useOnboardingDraft.getInitialState()));
