@@ -68,8 +68,8 @@ module.exports = defineConfig([
     },
   },
   {
-    // Playwright names the fixture callback `use`, which is not a React hook.
+    // A Playwright fixture must destructure its first parameter, and its `use` is not a React hook.
     files: ['test/e2e/**', 'dev/screenshots/**'],
-    rules: { 'react-hooks/rules-of-hooks': 'off' },
+    rules: { 'no-empty-pattern': 'off', 'react-hooks/rules-of-hooks': 'off' },
   },
 ]);

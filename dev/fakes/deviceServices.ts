@@ -1,0 +1,10 @@
+import type { DeviceServices } from '../../src/services/device/deviceServices';
+import { fakeTokenStore } from './tokenStore';
+
+/** The stand-ins for the browser preview and for Jest. */
+export function createFakeDeviceServices(apiBaseUrl: string): DeviceServices {
+  return {
+    getApiBaseUrl: () => apiBaseUrl,
+    tokenStore: fakeTokenStore,
+  };
+}

@@ -1,0 +1,6 @@
+/** The browser preview's localStorage keys, through which the end-to-end tests configure a page. */
+export const STORAGE_KEYS = {
+  authToken: 'quindi.dev.authToken',
+  apiBaseUrl: 'quindi.dev.apiBaseUrl',
+  isPanelHidden: 'quindi.dev.isPanelHidden',
+};
