@@ -11,6 +11,7 @@ import { runServer } from '../src/run-server.js';
 import { createAdjustableClock } from './adjustable-clock.js';
 import { createDevDatabaseIfMissing, DEV_DATABASE_URL } from './databases.js';
 import { DEV_ENVIRONMENT } from './environment.js';
+import { createFakePushSender } from './fake-push-sender.js';
 import { createDevRoutes } from './routes.js';
 import { seedDatabase } from './seed/index.js';
 import { startSmtpSink } from './smtp-sink.js';
@@ -31,6 +32,7 @@ async function runDevServer(): Promise<void> {
   });
   const clock = createAdjustableClock(systemClock);
   const context = createContext(config, clock, createLogger(config, pretty()));
+  context.pushSender = createFakePushSender(context.pushSender);
   const demoPartner = { isEnabled: process.env.DEMO_PARTNER !== 'off' };
 
   await migrateDatabase(context.pool, context.logger);

@@ -39,6 +39,6 @@ export function createContext(config: Config, clock: Clock, logger: Logger): Con
     processId: randomUUID(),
     sockets: new SocketRegistry(clock),
     mailer: createSmtpMailer(config),
-    pushSender: createPushSender(config, db, logger),
+    pushSender: createPushSender(config, db, clock),
   };
 }

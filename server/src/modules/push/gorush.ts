@@ -1,8 +1,12 @@
 import { z } from 'zod';
+import { addSeconds } from '../../clock.js';
 import type { Device, PushPayload } from './schemas.js';
 
+// Gorush reports failures only with `core.sync: true`. Without it, every send looks successful.
+
 const GATEWAY_TIMEOUT_MS = 10_000;
-const GORUSH_PLATFORMS = { ios: 1, android: 2 } as const;
+const PLATFORM_IOS = 1;
+const PLATFORM_ANDROID = 2;
 
 /** The channel that the app creates. */
 const ANDROID_CHANNEL_ID = 'conversations';
@@ -11,48 +15,84 @@ const ANDROID_CHANNEL_ID = 'conversations';
 const DEAD_TOKEN_PATTERN =
   /Unregistered|BadDeviceToken|ExpiredToken|NotRegistered|Requested entity was not found|not a valid FCM registration token/i;
 
+/** Gorush masks the token in its log entries by default, so `notif_id` identifies the device. */
 const responseSchema = z.object({
-  logs: z.array(z.object({ type: z.string(), token: z.string(), error: z.string() })).nullish(),
+  logs: z
+    .array(z.object({ type: z.string(), notif_id: z.string().optional(), error: z.string() }))
+    .nullish(),
 });
 
-interface Gateway {
+interface GorushRequest {
   gatewayUrl: string;
-  /** The iOS bundle identifier. */
-  topic: string;
+  bundleId: string;
+  devices: readonly Device[];
+  payload: PushPayload;
+  now: Date;
 }
 
-function toNotification({ topic }: Gateway, { token, platform }: Device, payload: PushPayload) {
-  const { title, body, data } = payload;
+function getPlatformFields({ payload, bundleId, now }: GorushRequest, { platform }: Device) {
+  const { data, timeToLiveSeconds } = payload;
+  // A later notification of a conversation replaces the earlier one, so a retry shows no duplicate.
+  const conversationId = data.kind === 'dm' ? data.threadId : data.sessionId;
+  switch (platform) {
+    case 'ios':
+      return {
+        platform: PLATFORM_IOS,
+        // Only for APNs: on Android, `topic` would broadcast to the FCM topic of that name.
+        topic: bundleId,
+        push_type: 'alert',
+        collapse_id: conversationId,
+        expiration: Math.ceil(addSeconds(now, timeToLiveSeconds).getTime() / 1000),
+      };
+    case 'android':
+      return {
+        platform: PLATFORM_ANDROID,
+        android: {
+          ttl: `${timeToLiveSeconds}s`,
+          notification: { channel_id: ANDROID_CHANNEL_ID, tag: conversationId },
+        },
+      };
+  }
+}
+
+function toNotification(request: GorushRequest, device: Device, index: number) {
+  const { title, body, data } = request.payload;
   return {
-    tokens: [token],
-    platform: GORUSH_PLATFORMS[platform],
-    topic,
+    notif_id: String(index),
+    tokens: [device.token],
     title,
     message: body,
-    data,
-    android: { notification: { channel_id: ANDROID_CHANNEL_ID } },
+    sound: 'default',
+    priority: 'high',
+    // expo-notifications reads a notification's data from the key `body`.
+    data: { body: data },
+    ...getPlatformFields(request, device),
   };
 }
 
-export async function postToGorush(
-  gateway: Gateway,
-  devices: readonly Device[],
-  payload: PushPayload,
-) {
-  const response = await fetch(new URL('/api/push', gateway.gatewayUrl), {
+/** Returns the tokens that are no longer valid, and the errors that a retry could resolve. */
+export async function postToGorush(request: GorushRequest) {
+  const { gatewayUrl, devices } = request;
+  const response = await fetch(`${gatewayUrl.replace(/\/$/, '')}/api/push`, {
     method: 'POST',
     headers: { 'content-type': 'application/json' },
     body: JSON.stringify({
-      notifications: devices.map((device) => toNotification(gateway, device, payload)),
+      notifications: devices.map((device, index) => toNotification(request, device, index)),
     }),
     signal: AbortSignal.timeout(GATEWAY_TIMEOUT_MS),
   });
   const responseText = await response.text();
   if (!response.ok) throw new Error(`The push gateway answered with status ${response.status}.`);
+
   const { logs } = responseSchema.parse(JSON.parse(responseText));
-  const failures = (logs ?? []).filter((entry) => entry.type === 'failed-push');
-  const deadTokens = failures
-    .filter((failure) => DEAD_TOKEN_PATTERN.test(failure.error))
-    .map((failure) => failure.token);
-  return { deadTokens, failureCount: failures.length - deadTokens.length };
+  const deadTokens: string[] = [];
+  const errors: string[] = [];
+  for (const entry of logs ?? []) {
+    if (entry.type !== 'failed-push') continue;
+    const device = devices[Number(entry.notif_id)];
+    if (device && DEAD_TOKEN_PATTERN.test(entry.error)) deadTokens.push(device.token);
+    // An APNs transport error quotes its URL, which ends in the token.
+    else errors.push(device ? entry.error.replaceAll(device.token, '[token]') : entry.error);
+  }
+  return { deadTokens, errors };
 }

@@ -1,4 +1,4 @@
-import type { Logger } from 'pino';
+import type { Clock } from '../../clock.js';
 import type { Config } from '../../config.js';
 import type { Database } from '../../db/database.js';
 import { isAnyOf } from '../../db/expressions.js';
@@ -13,8 +13,9 @@ export interface PushSender {
   send(userId: string, payload: PushPayload): Promise<void>;
 }
 
-export function createPushSender(config: Config, db: Database, logger: Logger): PushSender {
-  const { PUSH_GATEWAY_URL: gatewayUrl, APPLE_BUNDLE_ID: topic } = config;
+/** Without PUSH_GATEWAY_URL it keeps registrations and sends nothing. */
+export function createPushSender(config: Config, db: Database, clock: Clock): PushSender {
+  const { PUSH_GATEWAY_URL: gatewayUrl, APPLE_BUNDLE_ID: bundleId } = config;
 
   return {
     async register(token, platform, owner) {
@@ -39,20 +40,18 @@ export function createPushSender(config: Config, db: Database, logger: Logger): 
         .where('userId', '=', userId)
         .execute();
       if (devices.length === 0) return;
-      const { deadTokens, failureCount } = await postToGorush(
-        { gatewayUrl, topic },
+      const now = clock.now();
+      const { deadTokens, errors } = await postToGorush({
+        gatewayUrl,
+        bundleId,
         devices,
         payload,
-      );
+        now,
+      });
       if (deadTokens.length > 0) {
         await db.deleteFrom('deviceTokens').where(isAnyOf('token', deadTokens)).execute();
-        logger.info({ tokenCount: deadTokens.length }, 'Deleted unregistered device tokens');
       }
-      if (failureCount > 0) {
-        throw new Error(
-          `The push gateway failed for ${failureCount} of ${devices.length} devices.`,
-        );
-      }
+      if (errors.length > 0) throw new Error(`The push gateway reported: ${errors.join('; ')}`);
     },
   };
 }
