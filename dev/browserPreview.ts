@@ -5,7 +5,12 @@ import { Asset } from 'expo-asset';
 /** Makes the browser look like a phone, and keeps Lottie from loading its renderer from a CDN. */
 export function prepareBrowserPreview(): void {
   const style = document.createElement('style');
-  style.textContent = 'input, textarea { outline: none; } * { scrollbar-width: none; }';
+  style.textContent = `
+    * { scrollbar-width: none; }
+    input, textarea { outline: none; }
+    /* A screen that slides in would otherwise enlarge a mobile browser's viewport. */
+    #root { overflow: clip; }
+  `;
   document.head.append(style);
   setWasmUrl(Asset.fromModule(lottieRenderer).uri);
 }
