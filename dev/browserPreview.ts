@@ -7,7 +7,7 @@ export function prepareBrowserPreview(): void {
   const style = document.createElement('style');
   style.textContent = `
     * { scrollbar-width: none; }
-    input, textarea { outline: none; }
+    input, textarea { outline: none; } textarea { field-sizing: content; }
     /* A screen that slides in would otherwise enlarge a mobile browser's viewport. */
     #root { overflow: clip; }
   `;

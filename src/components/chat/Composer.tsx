@@ -1,0 +1,166 @@
+import { type ReactNode, type Ref, useImperativeHandle, useRef, useState } from 'react';
+import { TextInput, View } from 'react-native';
+import {
+  createStyles,
+  FloatingBar,
+  haptics,
+  IconButton,
+  maxFontScale,
+  Text,
+  useTheme,
+} from '../../design-system';
+import type { Conversation } from '../../services/messages/conversation';
+import { countCharacters } from '../../utils/text';
+import { LockedComposer } from './LockedComposer';
+import { useTypingSignal } from './useTyping';
+
+/** The counter appears when this many characters, or fewer, remain. */
+const COUNTER_THRESHOLD = 50;
+const INPUT_MAX_HEIGHT = 132;
+
+export interface ComposerHandle {
+  setText: (text: string) => void;
+  focus: () => void;
+}
+
+interface ComposerProps {
+  ref?: Ref<ComposerHandle>;
+  /** Receives the typing frames. Null sends none. */
+  conversation: Conversation | null;
+  placeholder: string;
+  /** In user-perceived characters. Longer text is kept, but cannot be sent. */
+  maxLength: number;
+  onSend: (body: string) => void;
+  /** Runs before `onSend`. When it resolves to false, the text stays in the field. */
+  confirmSend?: (body: string) => Promise<boolean>;
+  /** Replaces the field with this explanation. */
+  lockedText?: string | null;
+  /** Keeps the field editable, so that losing the connection does not close the keyboard. */
+  isSendDisabled?: boolean;
+  initialText?: string;
+  onChangeText?: (text: string) => void;
+  /** Controls between the field and Send, shown while the field is empty. */
+  actions?: ReactNode;
+  /** Shown above the field, for example the message being answered. */
+  accessory?: ReactNode;
+}
+
+/** The message field. It owns its text, so a keystroke renders nothing outside it. */
+export function Composer({
+  ref,
+  conversation,
+  placeholder,
+  maxLength,
+  onSend,
+  confirmSend,
+  lockedText,
+  isSendDisabled = false,
+  initialText = '',
+  onChangeText,
+  actions,
+  accessory,
+}: ComposerProps) {
+  const styles = useStyles();
+  const { colors, scheme } = useTheme();
+  const inputRef = useRef<TextInput>(null);
+  const isConfirmingRef = useRef(false);
+  const [text, setText] = useState(initialText);
+  const signalTyping = useTypingSignal(conversation);
+  const length = countCharacters(text);
+  const remainingCount = maxLength - length;
+
+  function replaceText(nextText: string): void {
+    setText(nextText);
+    onChangeText?.(nextText);
+  }
+
+  useImperativeHandle(ref, () => ({
+    setText: replaceText,
+    focus: () => inputRef.current?.focus(),
+  }));
+
+  async function sendText(): Promise<void> {
+    if (isConfirmingRef.current) return;
+    const body = text.trim();
+    if (confirmSend) {
+      isConfirmingRef.current = true;
+      const isConfirmed = await confirmSend(body).finally(() => (isConfirmingRef.current = false));
+      if (!isConfirmed) return;
+    }
+    haptics.light();
+    replaceText('');
+    onSend(body);
+  }
+
+  if (lockedText) return <LockedComposer text={lockedText} />;
+
+  return (
+    <FloatingBar style={styles.bar}>
+      {accessory}
+      <View style={styles.row}>
+        <TextInput
+          ref={inputRef}
+          multiline
+          aria-label={placeholder}
+          placeholder={placeholder}
+          placeholderTextColor={colors.secondary}
+          selectionColor={colors.accent}
+          keyboardAppearance={scheme}
+          maxFontSizeMultiplier={maxFontScale.default}
+          value={text}
+          onChangeText={(nextText) => {
+            replaceText(nextText);
+            if (nextText !== '') signalTyping();
+          }}
+          style={styles.input}
+        />
+        {text === '' && actions}
+        <View style={styles.sendColumn}>
+          {remainingCount <= COUNTER_THRESHOLD && <LengthCounter remainingCount={remainingCount} />}
+          <IconButton
+            icon="arrow-up"
+            variant="primary"
+            accessibilityLabel="Send"
+            disabled={isSendDisabled || length === 0 || remainingCount < 0}
+            onPress={() => void sendText()}
+            style={styles.send}
+          />
+        </View>
+      </View>
+    </FloatingBar>
+  );
+}
+
+function LengthCounter({ remainingCount }: { remainingCount: number }) {
+  const isOverLimit = remainingCount < 0;
+  const count = Math.abs(remainingCount);
+  const unit = count === 1 ? 'character' : 'characters';
+  return (
+    <Text
+      variant="captionStrong"
+      color={isOverLimit ? 'danger' : 'secondary'}
+      aria-live="polite"
+      aria-label={`${count} ${unit} ${isOverLimit ? 'too many' : 'left'}`}
+    >
+      {remainingCount}
+    </Text>
+  );
+}
+
+const useStyles = createStyles(({ colors, sizes, spacing, typography }) => ({
+  bar: { flexDirection: 'column', alignItems: 'stretch', padding: 6 },
+  row: { flexDirection: 'row', alignItems: 'flex-end' },
+  input: {
+    ...typography.body,
+    flex: 1,
+    minWidth: 0,
+    minHeight: sizes.touchTarget,
+    maxHeight: INPUT_MAX_HEIGHT,
+    paddingHorizontal: spacing.sm,
+    paddingTop: (sizes.touchTarget - typography.body.lineHeight) / 2,
+    paddingBottom: (sizes.touchTarget - typography.body.lineHeight) / 2,
+    color: colors.text,
+  },
+  sendColumn: { alignItems: 'center', gap: spacing.xs, marginLeft: spacing.xs },
+  send: { width: sizes.control },
+}));

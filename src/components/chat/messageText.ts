@@ -1,0 +1,37 @@
+import { differenceInCalendarDays, format, isSameYear } from 'date-fns';
+import type { Schemas } from '../../services/api/types';
+import { getServerNow } from '../../services/realtime/serverClock';
+
+const WEEK_DAY_COUNT = 7;
+const MEDIA_LABELS = { photo: 'Photo', video: 'Video', voice: 'Voice note' } as const;
+
+/** In the phone's own 12-hour or 24-hour format. */
+const clockFormat = new Intl.DateTimeFormat(undefined, { hour: 'numeric', minute: '2-digit' });
+
+export function formatClockTime(time: string): string {
+  return clockFormat.format(new Date(time));
+}
+
+/** For example "Today 20:14", "Tuesday 09:05" or "4 Jan 18:30". */
+export function formatDayAndTime(time: string): string {
+  const now = getServerNow();
+  const dayCount = differenceInCalendarDays(now, time);
+  const datePattern = isSameYear(now, time) ? 'd MMM' : 'd MMM yyyy';
+  const day =
+    ['Today', 'Yesterday'][Math.max(dayCount, 0)] ??
+    format(time, dayCount < WEEK_DAY_COUNT ? 'EEEE' : datePattern);
+  return `${day} ${formatClockTime(time)}`;
+}
+
+type MessageSummary = Pick<Schemas['ReplyPreview'], 'body' | 'mediaType' | 'isUnsent'>;
+
+/** The one-line form of a message, for a quote, a preview or a screen reader. */
+export function summarizeMessage({ body, mediaType, isUnsent }: MessageSummary): string {
+  if (isUnsent) return 'Message unsent';
+  return body ?? (mediaType ? MEDIA_LABELS[mediaType] : '');
+}
+
+export function toReplyPreview(message: Schemas['TextMessage']): Schemas['ReplyPreview'] {
+  const { id, sequence, sender, body, media, isUnsent } = message;
+  return { id, sequence, sender, body, mediaType: media?.type ?? null, isUnsent };
+}
