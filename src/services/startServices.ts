@@ -7,6 +7,7 @@ import { clearAuthSession, onSignOut, restoreAuthSession } from './auth/authSess
 import { getAuthToken } from './auth/authStore';
 import { monitorConnectivity } from './connectivity';
 import type { DeviceServices } from './device/deviceServices';
+import { outbox } from './outbox/outbox';
 import { resyncQueries } from './query/queryClient';
 import {
   deletePersistedQueryCache,
@@ -14,6 +15,8 @@ import {
   restoreQueryCache,
 } from './query/queryPersistence';
 import { realtimeClient } from './realtime/realtimeClient';
+import { clearDrafts, useDraftStore } from './threads/draftStore';
+import { subscribeToThreadEvents } from './threads/threadEvents';
 
 /**
  * Restores what the phone has saved, without a request, and connects the services to each other.
@@ -21,14 +24,21 @@ import { realtimeClient } from './realtime/realtimeClient';
  */
 export async function startServices(deviceServices: DeviceServices): Promise<() => void> {
   setApiBaseUrl(deviceServices.getApiBaseUrl());
-  await Promise.all([restoreQueryCache(), useAppearanceStore.persist.rehydrate()]);
+  await Promise.all([
+    restoreQueryCache(),
+    useAppearanceStore.persist.rehydrate(),
+    useDraftStore.persist.rehydrate(),
+  ]);
 
   const subscriptions = [
     onSignOut(realtimeClient.disconnect),
     onSignOut(() => void deletePersistedQueryCache()),
+    onSignOut(clearDrafts),
+    await outbox.start(),
     await restoreAuthSession(deviceServices.tokenStore),
     persistQueryCache(),
     monitorConnectivity(),
+    subscribeToThreadEvents(),
     ...monitorAccountStatus(),
     realtimeClient.onResync(() => void resyncQueries()),
     onlineManager.subscribe((isOnline) => isOnline && realtimeClient.retry()),
