@@ -11,11 +11,13 @@ create table users (
   email text,
   role user_role not null default 'member',
   status user_status not null default 'active',
+  suspended_at timestamptz,
   suspended_until timestamptz,
   suspension_reason text,
   created_at timestamptz not null
 );
 create index on users (suspended_until) where status = 'suspended';
+create index on users (suspended_at, id) where status = 'suspended';
 
 -- Carries a suspension across the deletion of its account.
 create table suspension_holds (

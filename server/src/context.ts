@@ -6,6 +6,7 @@ import type { Config } from './config.js';
 import { createDatabase, createPool, type Database } from './db/database.js';
 import { createRateLimiter, type RateLimiter } from './http/rate-limiter.js';
 import { createMetrics, type Metrics } from './metrics.js';
+import { createAppleClient, type AppleClient } from './modules/auth/apple-client.js';
 import { createSmtpMailer, type Mailer } from './modules/auth/mailer.js';
 import { createPushSender, type PushSender } from './modules/push/sender.js';
 import { SocketRegistry } from './realtime/socket-registry.js';
@@ -19,6 +20,7 @@ export interface Context {
   db: Database;
   rateLimiter: RateLimiter;
   metrics: Metrics;
+  apple: AppleClient;
   processId: string;
   sockets: SocketRegistry;
   mailer: Mailer;
@@ -36,6 +38,7 @@ export function createContext(config: Config, clock: Clock, logger: Logger): Con
     db,
     rateLimiter: createRateLimiter(config, pool),
     metrics: createMetrics(),
+    apple: createAppleClient(config, clock),
     processId: randomUUID(),
     sockets: new SocketRegistry(clock),
     mailer: createSmtpMailer(config),

@@ -36,6 +36,7 @@ export const LIMITS = {
   waveformMaxLength: 64,
   waveformMaxLevel: 100,
   suspensionDays: 7,
+  evidenceDays: 90,
   textMaxBytes: 16 * 1024,
   requestMaxBytes: 64 * 1024,
   typingIntervalSeconds: 2,

@@ -45,7 +45,7 @@ function assertAdult(now: Date, birthYear: number, hasHadBirthday: boolean | und
   }
 }
 
-async function applyProfileChanges(
+export async function applyProfileChanges(
   { clock }: Context,
   transaction: Transaction,
   userId: string,

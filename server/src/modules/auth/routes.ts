@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { defineRoute } from '../../http/route.js';
+import { appleCredentialSchema, signInWithApple } from './apple-sign-in.js';
 import { emailSchema, signInCodeSchema, signInResultSchema } from './schemas.js';
 import { createEmailIdentity, signIn } from './service.js';
 import { consumeSignInCode, sendSignInCode } from './sign-in-codes.js';
@@ -28,6 +29,18 @@ export const authRoutes = [
       await context.rateLimiter.consume('signIn', String(request.ip));
       await consumeSignInCode(context, body.email, body.code);
       return signIn(context, createEmailIdentity(body.email));
+    },
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/auth/apple',
+    summary: 'Exchange a Sign in with Apple credential for a bearer token',
+    access: 'visitor',
+    body: appleCredentialSchema,
+    result: signInResultSchema,
+    async handle({ context, body, request }) {
+      await context.rateLimiter.consume('signIn', String(request.ip));
+      return signInWithApple(context, body);
     },
   }),
   defineRoute({

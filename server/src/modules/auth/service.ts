@@ -34,6 +34,7 @@ export async function findOrCreateUser(context: Context, { authId, email }: Iden
       email,
       createdAt: clock.now(),
       status: hold ? 'suspended' : 'active',
+      suspendedAt: hold && clock.now(),
       ...hold,
     })
     .onConflict((conflict) => conflict.column('authId').doUpdateSet({ authId }))

@@ -1,3 +1,4 @@
 import type { ServerModule } from '../server-module.js';
+import { safetyRoutes } from './routes.js';
 
-export const safetyModule: ServerModule = {};
+export const safetyModule: ServerModule = { routes: safetyRoutes };

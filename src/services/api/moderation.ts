@@ -1,0 +1,49 @@
+import { queryOptions } from '@tanstack/react-query';
+import type { CursorListSource } from '../query/cursorList';
+import { queryClient } from '../query/queryClient';
+import { request } from './client';
+import type { Schemas } from './types';
+
+// Other moderators change these at any time, so each visit refetches.
+const staleTime = 0;
+
+export const reportQueueSource: CursorListSource<Schemas['QueuedReport']> = {
+  queryKey: ['moderation', 'queue'],
+  fetchPage: (cursor, signal) =>
+    request('get', '/moderation/reports', { query: { cursor }, signal }),
+  staleTime,
+};
+
+export const suspensionListSource: CursorListSource<Schemas['SuspendedUser']> = {
+  queryKey: ['moderation', 'suspensions'],
+  fetchPage: (cursor, signal) =>
+    request('get', '/moderation/suspensions', { query: { cursor }, signal }),
+  staleTime,
+};
+
+export function reportQueryOptions(id: string) {
+  return queryOptions({
+    queryKey: ['moderation', 'report', id],
+    queryFn: ({ signal }) => request('get', '/moderation/reports/{id}', { params: { id }, signal }),
+    staleTime,
+  });
+}
+
+/** Refetches after a failure too, which can mean that another moderator acted first. */
+async function refreshAfter(change: Promise<unknown>): Promise<void> {
+  try {
+    await change;
+  } finally {
+    void queryClient.invalidateQueries();
+  }
+}
+
+export function resolveReport(id: string, action: Schemas['ReportAction']): Promise<void> {
+  return refreshAfter(
+    request('post', '/moderation/reports/{id}/resolution', { params: { id }, body: { action } }),
+  );
+}
+
+export function liftSuspension(userId: string): Promise<void> {
+  return refreshAfter(request('delete', '/moderation/suspensions/{id}', { params: { id: userId } }));
+}
