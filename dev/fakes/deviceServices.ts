@@ -1,9 +1,11 @@
 import type { DeviceServices } from '../../src/services/device/deviceServices';
+import { fakeAppleSignIn } from './appleSignIn';
 import { fakeTokenStore } from './tokenStore';
 
 /** The stand-ins for the browser preview and for Jest. */
 export function createFakeDeviceServices(apiBaseUrl: string): DeviceServices {
   return {
+    appleSignIn: fakeAppleSignIn,
     getApiBaseUrl: () => apiBaseUrl,
     tokenStore: fakeTokenStore,
   };

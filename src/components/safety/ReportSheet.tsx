@@ -1,13 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import {
-  Banner,
-  Button,
-  ListRow,
-  Sheet,
-  spacing,
-  Text,
-  TextField,
-} from '../../design-system';
+import { Banner, Button, ListRow, Sheet, spacing, Text, TextField } from '../../design-system';
 import { getErrorCodeMessage } from '../../services/api/errorMessages';
 import { REPORT_REASONS, type ReportReason } from './reportReasons';
 import { getTargetName, isTargetBlocked, type SafetyTarget } from './safetyTarget';

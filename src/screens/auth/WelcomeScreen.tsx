@@ -16,6 +16,7 @@ import {
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { ScreenProps } from '../../navigation/types';
 import { LIMITS } from '../../services/api/limits.generated';
+import { AppleSignInButton } from './components/AppleSignInButton';
 import { useEmailForm } from './hooks/useEmailForm';
 
 const ORB_HEIGHT_RATIO = 0.175;
@@ -76,6 +77,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
               disabled={!isOnline}
             />
           </Card>
+          <AppleSignInButton disabled={!isOnline} />
         </Entrance>
 
         <View style={styles.legal}>

@@ -45,5 +45,7 @@ export function resolveReport(id: string, action: Schemas['ReportAction']): Prom
 }
 
 export function liftSuspension(userId: string): Promise<void> {
-  return refreshAfter(request('delete', '/moderation/suspensions/{id}', { params: { id: userId } }));
+  return refreshAfter(
+    request('delete', '/moderation/suspensions/{id}', { params: { id: userId } }),
+  );
 }

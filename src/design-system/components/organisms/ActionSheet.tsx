@@ -13,6 +13,8 @@ export interface SheetAction extends LabelledAction {
   description?: string;
   pastel?: PastelName;
   isDanger?: boolean;
+  /** Skips `onClose`, for a row that leads to a further step. */
+  keepsSheetOpen?: boolean;
 }
 
 interface ActionSheetProps extends PropsWithChildren {
@@ -28,7 +30,7 @@ export function ActionSheet({ actions, children, ...sheetProps }: ActionSheetPro
     <Sheet {...sheetProps}>
       {children}
       <View style={styles.actions}>
-        {actions.map(({ label, description, onPress, ...rowProps }) => (
+        {actions.map(({ label, description, onPress, keepsSheetOpen, ...rowProps }) => (
           <ListRow
             {...rowProps}
             key={label}
@@ -36,7 +38,7 @@ export function ActionSheet({ actions, children, ...sheetProps }: ActionSheetPro
             subtitle={description}
             trailing={null}
             onPress={() => {
-              sheetProps.onClose();
+              if (!keepsSheetOpen) sheetProps.onClose();
               onPress();
             }}
           />
