@@ -21,7 +21,7 @@ interface UntypedOptions extends Pick<AxiosRequestConfig, 'signal'> {
 }
 
 export function createRequest(httpClient: AxiosInstance): RequestFunction {
-  return async (method, path, ...[options]) => {
+  return async (method: HttpMethod, path: string, ...[options]: unknown[]) => {
     const { params = {}, query, body, ...transportOptions } = (options ?? {}) as UntypedOptions;
     try {
       const response = await httpClient.request<never>({
