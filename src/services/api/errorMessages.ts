@@ -40,6 +40,11 @@ const MESSAGES: Record<ApiErrorCode, string> = {
   block_permanent: 'A block from an anonymous chat can’t be undone.',
   report_resolved: 'Another moderator has already handled this report.',
 
+  empty_post: 'Write something, or add a photo, a video or a voice note.',
+  too_few_tags: 'Tag an interest so the right people see this.',
+  too_many_tags: `A post can have up to ${LIMITS.postInterestMaxCount} interests. Remove one first.`,
+  mixed_attachments: 'A post can have photos, a video or a voice note, but only one kind.',
+
   invalid_attachment: 'We couldn’t attach that. Remove it and add it again.',
   unsupported_media: 'We can’t use that kind of file. Try another one.',
   storage_unavailable: 'We couldn’t store that file. Please try again in a moment.',

@@ -52,4 +52,6 @@ export const userInterestIdsSchema = z
     withErrorCode('too_many_interests', `must have at most ${interestMaxCount} distinct ids`),
   );
 
+export const membershipSchema = z.object({ interestIds: userInterestIdsSchema });
+
 export type Interest = z.infer<typeof interestSchema>;
