@@ -17,6 +17,7 @@ export function createPool(connectionString: string, maxSize: number, logger: Lo
   const pool = new pg.Pool({
     connectionString,
     max: maxSize,
+    application_name: 'quindi',
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     // Compiling a plan takes longer than any of this server's queries.
     options: '-c jit=off',
