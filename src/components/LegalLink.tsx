@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
-import { Text, Touchable } from '../design-system';
+import { spacing, Text, Touchable } from '../design-system';
 import type { RootStackParamList } from '../navigation/types';
 
 interface LegalLinkProps {
@@ -15,6 +15,7 @@ export function LegalLink({ label, document }: LegalLinkProps) {
       role="link"
       accessibilityLabel={label}
       onPress={() => navigation.navigate('Legal', { document })}
+      hitSlop={spacing.xs}
       style={styles.link}
     >
       <Text variant="caption" color="secondary" style={styles.label}>
@@ -25,6 +26,6 @@ export function LegalLink({ label, document }: LegalLinkProps) {
 }
 
 const styles = StyleSheet.create({
-  link: { alignItems: 'center', justifyContent: 'center' },
+  link: { minWidth: 0, justifyContent: 'center' },
   label: { textDecorationLine: 'underline' },
 });

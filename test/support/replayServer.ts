@@ -31,7 +31,6 @@ export async function startReplayServer() {
   const frames: ClientFrame[] = [];
   const sockets = new Set<WebSocket>();
   const faults = { isUnreachable: false, isSocketSilent: false };
-  let connectionCount = 0;
 
   const httpServer = createServer((incoming, response) => {
     if (faults.isUnreachable) return void incoming.destroy();
@@ -53,7 +52,6 @@ export async function startReplayServer() {
 
   const socketServer = new WebSocketServer({ server: httpServer, path: '/ws' });
   socketServer.on('connection', (socket) => {
-    connectionCount += 1;
     if (faults.isUnreachable) return socket.terminate();
     socket.on('close', () => sockets.delete(socket));
     socket.on('message', (data: Buffer) => {
@@ -83,7 +81,6 @@ export async function startReplayServer() {
     faults,
     getRequests,
     getFrames,
-    getConnectionCount: () => connectionCount,
     getOpenSocketCount: () => sockets.size,
 
     /** The latest script for a route wins. A route without one answers `not_found`. */
@@ -100,8 +97,10 @@ export async function startReplayServer() {
       path: PathWith<Method>,
       status: number,
       error: Omit<Schemas['ErrorBody'], 'message'>,
+      /** Holds the response back until it resolves. */
+      release = Promise.resolve(),
     ): void {
-      const responder = { message: 'Scripted failure.', ...error };
+      const responder = () => release.then(() => ({ message: 'Scripted failure.', ...error }));
       routes.push({ method, pattern: createPathPattern(path), status, responder });
     },
 

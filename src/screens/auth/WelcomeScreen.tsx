@@ -37,7 +37,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
         contentContainerStyle={styles.content}
       >
         <View style={styles.hero}>
-          <Entrance style={{ marginBottom: height * ORB_HEIGHT_RATIO * 0.15 }}>
+          <Entrance style={styles.orb}>
             <Orb size={Math.round(height * ORB_HEIGHT_RATIO)} label="15?" hasRings={false} />
           </Entrance>
           <Entrance index={2}>
@@ -82,16 +82,23 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
 
         <View style={styles.legal}>
           <Text variant="caption" color="secondary">
-            For adults {LIMITS.minimumAgeYears} and over ·
+            For adults {LIMITS.minimumAgeYears} and over
           </Text>
+          <Separator />
           <LegalLink label="Terms" document="terms" />
-          <Text aria-hidden variant="caption" color="secondary">
-            ·
-          </Text>
+          <Separator />
           <LegalLink label="Privacy" document="privacy" />
         </View>
       </KeyboardAwareScrollView>
     </Screen>
+  );
+}
+
+function Separator() {
+  return (
+    <Text aria-hidden variant="caption" color="secondary">
+      ·
+    </Text>
   );
 }
 
@@ -103,12 +110,13 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingVertical: spacing.xxl,
   },
+  orb: { marginBottom: spacing.xl },
   form: { gap: spacing.md },
   legal: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'center',
-    columnGap: spacing.xxs,
+    columnGap: spacing.xs,
   },
 });

@@ -43,7 +43,7 @@ export function AgeStepScreen({ navigation }: ScreenProps<'OnboardingAge'>) {
         />
       }
     >
-      <FormIntro title="What year were you born?">
+      <FormIntro title={'What year\nwere you born?'}>
         Quindi is for adults. Nobody else ever sees this.
       </FormIntro>
       <View style={styles.group}>

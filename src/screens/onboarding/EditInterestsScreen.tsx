@@ -29,8 +29,7 @@ export function EditInterestsScreen({ navigation }: ScreenProps<'EditInterests'>
         }
       >
         <Text color="secondary">
-          Pick {LIMITS.interestMinCount} to {LIMITS.interestMaxCount}. They shape your matches and
-          your feed.
+          Pick {LIMITS.interestMinCount} to {LIMITS.interestMaxCount}. We match you on these.
         </Text>
         <InterestPicker
           selectedIds={form.selectedIds}

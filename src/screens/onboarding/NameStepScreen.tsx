@@ -29,7 +29,7 @@ export function NameStepScreen({ navigation }: ScreenProps<'OnboardingName'>) {
       onBack={() => setIsConfirmingExit(true)}
       footer={<Button label="Continue" onPress={submit} />}
     >
-      <FormIntro title="What should we call you?">
+      <FormIntro title={'What should\nwe call you?'}>
         You start out anonymous. Your name and photo show only when you choose to reveal them.
       </FormIntro>
       <TextField
