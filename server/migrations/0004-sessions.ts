@@ -7,7 +7,7 @@ create table sessions (
   id uuid primary key references conversations,
   state session_state not null default 'card',
   common_interest_ids uuid[] not null,
-  icebreaker_count integer not null default 0,
+  icebreaker_ids uuid[] not null default '{}',
   created_at timestamptz not null,
   started_at timestamptz,
   ends_at timestamptz,
@@ -18,10 +18,11 @@ create table sessions (
 );
 create index on sessions (next_deadline_at) where next_deadline_at is not null;
 
+-- The conversation's foreign keys cover both user ids; repeating them would slow the matching round.
 create table session_participants (
   session_id uuid not null references sessions,
-  user_id uuid not null references users,
-  partner_id uuid not null references users,
+  user_id uuid not null,
+  partner_id uuid not null,
   alias text not null,
   is_live boolean not null default true,
   is_ready boolean not null default false,
@@ -31,15 +32,15 @@ create table session_participants (
   primary key (session_id, user_id)
 );
 create unique index on session_participants (user_id) where is_live;
-create index on session_participants (user_id, matched_at);
+create index on session_participants (user_id, matched_at, session_id) include (partner_id);
 
+-- Holds each user's latest request: a new one replaces the row.
 create table match_requests (
-  id uuid primary key default gen_random_uuid(),
-  user_id uuid not null references users,
+  user_id uuid primary key references users,
+  id uuid not null default gen_random_uuid(),
   state match_request_state not null default 'searching',
-  session_id uuid references sessions,
+  session_id uuid,
   created_at timestamptz not null
 );
-create unique index on match_requests (user_id) where state = 'searching';
-create index on match_requests (user_id, created_at);
+create index on match_requests (created_at) where state = 'searching';
 `;

@@ -22,3 +22,6 @@ export const matchingEventSchemas = [
   z.object({ type: z.literal('match.request'), matchRequest: matchRequestSchema }),
   z.object({ type: z.literal('match.found'), sessionId: idSchema }),
 ] as const;
+
+export type MatchRequest = z.infer<typeof matchRequestSchema>;
+export type MatchStatus = z.infer<typeof matchStatusSchema>;

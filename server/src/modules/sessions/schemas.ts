@@ -39,6 +39,8 @@ export const recentSessionSchema = z
   .object({ ...summaryFields, isBlockedByMe: z.boolean() })
   .meta({ id: 'RecentSession' });
 
+export const icebreakerAnswerSchema = z.object({ icebreakerId: idSchema, answer: z.boolean() });
+
 const sessionId = idSchema;
 
 export const sessionEventSchemas = [
@@ -60,3 +62,6 @@ export const sessionEventSchemas = [
   z.object({ type: z.literal('session.revealed'), sessionId, threadId: idSchema }),
   z.object({ type: z.literal('session.ended'), sessionId }),
 ] as const;
+
+export type Session = z.infer<typeof sessionSchema>;
+export type IcebreakerAnswer = z.infer<typeof icebreakerAnswerSchema>;

@@ -1,0 +1,122 @@
+import { randomUUID } from 'node:crypto';
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
+import { addSeconds } from '../../clock.js';
+import type { Context } from '../../context.js';
+import type { Transaction } from '../../db/database.js';
+import { lockUsers } from '../../db/locks.js';
+import type { Sweep } from '../../jobs/sweep.js';
+import { publishEvents, type UserEvent } from '../../realtime/publish.js';
+import { createAliasPair } from '../people/pseudonyms.js';
+import { enqueueSessionPushes } from '../push/session-pushes.js';
+import { generatePairs, type Exclusion } from './matcher.js';
+import {
+  insertSessions,
+  loadExclusions,
+  loadSearchers,
+  lockOpenRequests,
+  tryLockRound,
+  type NewSession,
+  type SearchingRequest,
+} from './queries.js';
+import { toRequestEvent } from './service.js';
+
+/** A pair waits until its older request has this age, so that a better partner can still arrive. */
+const MINIMUM_WAIT_SECONDS = 5;
+
+/** The longest time that the matcher holds the event loop. */
+const SLICE_DURATION_MS = 8;
+
+type Pair = [SearchingRequest, SearchingRequest];
+
+async function computePairs(searchers: SearchingRequest[], exclusions: Exclusion[]) {
+  const pairs: Pair[] = [];
+  let sliceStartMs = performance.now();
+  for (const pair of generatePairs(searchers, exclusions)) {
+    pairs.push(pair);
+    if (performance.now() - sliceStartMs < SLICE_DURATION_MS) continue;
+    await yieldToEventLoop();
+    sliceStartMs = performance.now();
+  }
+  return pairs;
+}
+
+/** Locks the pairs' users, and keeps the pairs that nothing has invalidated since they were read. */
+async function lockValidPairs({ clock }: Context, transaction: Transaction, pairs: Pair[]) {
+  const userIds = pairs.flat().map(({ userId }) => userId);
+  const users = await lockUsers(transaction, userIds);
+  const now = clock.now();
+  const activeUserIds = new Set(users.flatMap(({ id, status }) => (status === 'active' ? id : [])));
+  const openRequestIds = await lockOpenRequests(transaction, userIds, now);
+  const exclusions = await loadExclusions(transaction, userIds, now);
+  const exclusionKeys = new Set(exclusions.map((exclusion) => exclusion.join()));
+
+  const isValid = (request: SearchingRequest, partner: SearchingRequest) =>
+    activeUserIds.has(request.userId) &&
+    openRequestIds.has(request.id) &&
+    !exclusionKeys.has([request.userId, partner.userId].join());
+  return pairs.filter(([first, second]) => isValid(first, second) && isValid(second, first));
+}
+
+function createSession([first, second]: Pair): NewSession {
+  return {
+    id: randomUUID(),
+    userIds: [first.userId, second.userId],
+    aliases: createAliasPair(),
+    commonInterestIds: first.interestIds.filter((id) => second.interestIds.includes(id)),
+  };
+}
+
+/** Creates a session for each pair that is still valid, and tells both users. */
+export async function commitPairs(context: Context, transaction: Transaction, pairs: Pair[]) {
+  const validPairs = await lockValidPairs(context, transaction, pairs);
+  if (validPairs.length === 0) return;
+  const now = context.clock.now();
+  const matches = validPairs.map((pair) => ({ pair, session: createSession(pair) }));
+  const requests = matches.flatMap(({ pair, session }) =>
+    pair.map(({ id, userId, createdAt }) => ({
+      id,
+      userId,
+      createdAt,
+      state: 'matched' as const,
+      sessionId: session.id,
+    })),
+  );
+  await insertSessions(
+    transaction,
+    matches.map(({ session }) => session),
+    now,
+  );
+  await enqueueSessionPushes(
+    transaction,
+    requests.map(({ userId, sessionId }) => ({ userId, sessionId, kind: 'match' })),
+  );
+  await publishEvents(
+    transaction,
+    requests.flatMap((request): UserEvent[] => [
+      toRequestEvent(request),
+      { userId: request.userId, event: { type: 'match.found', sessionId: request.sessionId } },
+    ]),
+  );
+  for (const { createdAt } of requests) {
+    context.metrics.searchWaitSeconds.observe((now.getTime() - createdAt.getTime()) / 1000);
+  }
+}
+
+/** Pairs all current searchers, unless another process is doing so. */
+export function runMatchingRound(context: Context): Promise<void> {
+  return context.db.transaction().execute(async (transaction) => {
+    if (!(await tryLockRound(transaction))) return;
+    const now = context.clock.now();
+    const waitCutoff = addSeconds(now, -MINIMUM_WAIT_SECONDS);
+    const hasWaited = ({ createdAt }: SearchingRequest) => createdAt <= waitCutoff;
+    const searchers = await loadSearchers(transaction, now);
+    if (searchers.length < 2 || !searchers.some(hasWaited)) return;
+
+    const userIds = searchers.map(({ userId }) => userId);
+    const pairs = await computePairs(searchers, await loadExclusions(transaction, userIds, now));
+    const duePairs = pairs.filter(([older]) => hasWaited(older));
+    if (duePairs.length > 0) await commitPairs(context, transaction, duePairs);
+  });
+}
+
+export const matchingSweep: Sweep = { name: 'matching', intervalMs: 1000, run: runMatchingRound };
