@@ -21,6 +21,9 @@ export async function runServer(context: Context, extensions?: AppExtensions): P
   }
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => void stopServer());
 
+  if (!context.config.PUSH_GATEWAY_URL) {
+    logger.info('Push notifications are off because PUSH_GATEWAY_URL is not set');
+  }
   logger.info({ port: app.port }, 'Server listening');
   return app.port;
 }

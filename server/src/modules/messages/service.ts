@@ -5,6 +5,7 @@ import type { ConversationKind } from '../../db/schema.generated.js';
 import { ApiError, createNotFoundError } from '../../errors.js';
 import { publishMessagesToOtherProcesses } from '../../realtime/publish.js';
 import { attachMedia } from '../media/attachments.js';
+import { admitFirstMessage } from '../threads/policy.js';
 import {
   createNextMessage,
   findMessagesByClientId,
@@ -84,6 +85,9 @@ async function decideDrafts(
     if (knownRow) return { type: 'duplicate', draft, row: knownRow };
 
     if (!isAcceptingMessages(conversation, now)) throw createClosedError(conversation.kind);
+    if (conversation.kind === 'thread' && conversation.lastSequence === 0) {
+      await admitFirstMessage(transaction, conversation.id, draft.senderId, partnerId);
+    }
     if (draft.replyToId || draft.mediaKey) await claimReferences(transaction, draft);
     const { senderId, clientMessageId, body, mediaKey, replyToId } = draft;
     const row = createNextMessage(conversation, {
