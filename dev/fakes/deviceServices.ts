@@ -1,5 +1,6 @@
 import type { DeviceServices } from '../../src/services/device/deviceServices';
 import { fakeAppleSignIn } from './appleSignIn';
+import { createFakePushNotifications } from './pushNotifications';
 import { fakeTokenStore } from './tokenStore';
 
 /** The stand-ins for the browser preview and for Jest. */
@@ -7,6 +8,7 @@ export function createFakeDeviceServices(apiBaseUrl: string): DeviceServices {
   return {
     appleSignIn: fakeAppleSignIn,
     getApiBaseUrl: () => apiBaseUrl,
+    pushNotifications: createFakePushNotifications(),
     tokenStore: fakeTokenStore,
   };
 }

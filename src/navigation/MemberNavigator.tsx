@@ -13,6 +13,7 @@ import {
   SettingsListeners,
 } from '../screens/settings/routes';
 import { AppStack } from './AppStack';
+import { PushListeners } from './PushListeners';
 import { Stack } from './Stack';
 import { TabNavigator } from './TabNavigator';
 
@@ -37,6 +38,7 @@ export function MemberNavigator() {
       </AppStack>
       <MatchListeners />
       <InboxListeners />
+      <PushListeners />
       <SettingsListeners />
     </>
   );

@@ -35,6 +35,8 @@ export async function startServices(deviceServices: DeviceServices): Promise<() 
     onSignOut(() => void deletePersistedQueryCache()),
     onSignOut(clearDrafts),
     await outbox.start(),
+    // Offline this can fail. The next signed-out launch repeats it.
+    onSignOut(() => void deviceServices.pushNotifications.unregister().catch(console.warn)),
     await restoreAuthSession(deviceServices.tokenStore),
     persistQueryCache(),
     monitorConnectivity(),
