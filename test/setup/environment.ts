@@ -1,5 +1,5 @@
 import '@testing-library/react-native/dont-cleanup-after-each';
-import { cleanup, configure } from '@testing-library/react-native';
+import { cleanupAsync, configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 import { WebSocket } from 'ws';
 
@@ -8,5 +8,5 @@ configure({ asyncUtilTimeout: 10_000 });
 Object.assign(globalThis, { WebSocket });
 
 // Unmounting comes after each file's own afterEach hooks, which may need the rendered app.
-beforeEach(cleanup);
-afterAll(cleanup);
+beforeEach(cleanupAsync);
+afterAll(cleanupAsync);

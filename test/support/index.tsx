@@ -2,7 +2,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
 import { onlineManager } from '@tanstack/react-query';
-import { act, cleanup, render, screen, waitFor } from '@testing-library/react-native';
+import { act, cleanupAsync, render, screen, waitFor } from '@testing-library/react-native';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { createFakeDeviceServices } from '../../dev/fakes/deviceServices';
 import { AppProviders } from '../../src/AppProviders';
@@ -41,7 +41,7 @@ beforeEach(async () => {
 afterEach(async () => {
   // Signing out before the unmount also replaces a throttled write of the cache with an empty one.
   await act(() => Promise.resolve(clearAuthSession()));
-  cleanup();
+  await cleanupAsync();
   server.stop();
   onlineManager.setOnline(true);
   jest.mocked(NetInfo.addEventListener).mockClear();
