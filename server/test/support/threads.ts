@@ -71,3 +71,7 @@ export async function getHistory(member: TestMember, threadId: string, query = '
   const path = `/threads/${threadId}/messages?${query}`;
   return (await member.get<Page<Message> & { hasNewer: boolean }>(path)).body;
 }
+
+export async function getUnreadSummary(member: TestMember) {
+  return (await member.get<{ unreadCount: number; requestCount: number }>('/threads/unread')).body;
+}

@@ -33,7 +33,7 @@ export async function refreshThreadAccess(
     .whereRef('threadMembers.threadId', '=', 'conversations.id')
     .where('threadMembers.userId', '=', userId)
     .where(isAnyOf('conversations.id', threadIds))
-    .returning(['id', 'userAId', 'userBId'])
+    .returningAll('conversations')
     .execute();
   await publishThreadUpdates(transaction, conversations.flatMap(listMembers));
 }

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import type { Database, Transaction } from '../../db/database.js';
 import { lockConversations, type Conversation } from '../../db/locks.js';
@@ -24,11 +25,11 @@ export async function findOrCreateThread(
 ): Promise<string> {
   const existingId = await findThreadId(transaction, userId, partnerId);
   if (existingId) return existingId;
-  const { id } = await transaction
-    .insertInto('conversations')
-    .values({ kind: 'thread', userAId: userId, userBId: partnerId, isOpen: true })
-    .returning('id')
-    .executeTakeFirstOrThrow();
+  const id = randomUUID();
+  await sql`
+    insert into conversations (id, kind, user_a_id, user_b_id, is_open)
+    values (${id}, 'thread', ${userId}, ${partnerId}, true)
+  `.execute(transaction);
   await transaction
     .insertInto('threads')
     .values({ id, origin: 'follow', createdAt: now })
@@ -92,10 +93,6 @@ export function publishThreadUpdates(
   );
 }
 
-export function listMembers({
-  id,
-  userAId,
-  userBId,
-}: Pick<Conversation, 'id' | 'userAId' | 'userBId'>) {
+export function listMembers({ id, userAId, userBId }: Conversation) {
   return [userAId, userBId].map((userId) => ({ threadId: id, userId }));
 }

@@ -17,7 +17,7 @@ export async function appendRevealedSession(
   const now = context.clock.now();
   const { userAId, userBId } = await transaction
     .selectFrom('conversations')
-    .select(['userAId', 'userBId'])
+    .selectAll()
     .where('id', '=', sessionId)
     .executeTakeFirstOrThrow();
   const threadId = await findOrCreateThread(transaction, userAId, userBId, now);

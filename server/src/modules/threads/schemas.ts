@@ -104,6 +104,7 @@ export const reactionInputSchema = z.object({
 });
 
 export type Thread = z.infer<typeof threadSchema>;
+export type ThreadLookup = z.infer<typeof threadLookupSchema>;
 export type InboxQuery = z.infer<typeof inboxQuerySchema>;
 export type SearchQuery = z.infer<typeof searchQuerySchema>;
 export type HistoryQuery = z.infer<typeof historyQuerySchema>;
