@@ -1,0 +1,97 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ChipGroup, Entrance, InterestChip, spacing, SpherePair, Text } from '../../design-system';
+import type { Schemas } from '../../services/api/types';
+import { AgreementList } from './AgreementList';
+import { countThingsInCommon, getAgreements } from './cardContent';
+
+const TITLE_DELAY_MS = 350;
+const CHIPS_DELAY_MS = 650;
+/** Above this count, chips that are not pressable use the small size. */
+const REGULAR_CHIP_MAX_COUNT = 8;
+
+interface CommonCardProps {
+  session: Schemas['Session'];
+  /** The line above the name. */
+  caption: string;
+  /** Defaults to the partner's alias. */
+  partnerName?: string;
+  spheresWidth: number;
+  /** Slides the spheres together, and then brings in the name and the chips. */
+  hasEntrance?: boolean;
+  selectedInterestId?: string;
+  onInterestPress?: (interest: Schemas['Interest']) => void;
+  /** Rendered between the chips and the answers in common. */
+  children?: ReactNode;
+}
+
+/** Everything that the two participants of a session have in common. */
+export function CommonCard({
+  session,
+  caption,
+  partnerName = session.partnerAlias,
+  spheresWidth,
+  hasEntrance = false,
+  selectedInterestId,
+  onInterestPress,
+  children,
+}: CommonCardProps) {
+  const { sharedInterests } = session;
+  const commonCount = countThingsInCommon(session);
+  const isDense = !onInterestPress && sharedInterests.length > REGULAR_CHIP_MAX_COUNT;
+
+  return (
+    <View style={styles.card}>
+      <View style={styles.spheres}>
+        <SpherePair
+          leftName={session.myAlias}
+          rightName={session.partnerAlias}
+          width={spheresWidth}
+          label={String(commonCount)}
+          hasEntrance={hasEntrance}
+        />
+      </View>
+      <Entrance delayMs={hasEntrance ? TITLE_DELAY_MS : 0} style={styles.titles}>
+        <Text variant="caption" color="secondary" align="center">
+          {caption}
+        </Text>
+        <Text role="heading" variant="display" align="center">
+          {partnerName}
+        </Text>
+        <Text color="secondary" align="center">
+          {`You have ${commonCount} ${commonCount === 1 ? 'thing' : 'things'} in common`}
+        </Text>
+      </Entrance>
+      <View role="list" aria-label="Shared interests">
+        <ChipGroup align="center" style={isDense && styles.denseChips}>
+          {sharedInterests.map((interest, index) => (
+            <Entrance
+              key={interest.id}
+              index={index}
+              delayMs={hasEntrance ? CHIPS_DELAY_MS : 0}
+              style={styles.chip}
+            >
+              <InterestChip
+                label={interest.name}
+                category={interest.category}
+                size={isDense ? 'small' : 'regular'}
+                isSelected={(selectedInterestId ?? interest.id) === interest.id}
+                onPress={onInterestPress && (() => onInterestPress(interest))}
+              />
+            </Entrance>
+          ))}
+        </ChipGroup>
+      </View>
+      {children}
+      <AgreementList agreements={getAgreements(session.messages)} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.lg },
+  spheres: { alignItems: 'center', marginBottom: spacing.sm },
+  titles: { gap: spacing.xs },
+  denseChips: { gap: 6 },
+  chip: { maxWidth: '100%' },
+});
