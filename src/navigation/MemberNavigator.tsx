@@ -3,7 +3,7 @@ import { useRealtimeConnection } from '../hooks/useRealtimeConnection';
 import { renderFeedScreens } from '../screens/feed/routes';
 import { InboxListeners, renderInboxScreens } from '../screens/inbox/routes';
 import { renderInterestsScreens } from '../screens/interests/routes';
-import { MatchListeners, renderMatchScreens } from '../screens/match/routes';
+import { LiveSessionFrame, MatchListeners, renderMatchScreens } from '../screens/match/routes';
 import { renderModerationScreens } from '../screens/moderation/routes';
 import { renderEditInterestsScreen } from '../screens/onboarding/routes';
 import { renderProfileScreens } from '../screens/profile/routes';
@@ -24,18 +24,20 @@ export function MemberNavigator() {
   // The listeners follow the stack, so that navigationRef is ready when their effects run.
   return (
     <>
-      <AppStack>
-        <Stack.Screen name="Tabs" component={TabNavigator} />
-        {renderMatchScreens()}
-        {renderFeedScreens()}
-        {renderInterestsScreens()}
-        {renderInboxScreens()}
-        {renderProfileScreens()}
-        {renderEditInterestsScreen()}
-        {renderSettingsScreens()}
-        {renderLegalScreens()}
-        {role === 'moderator' && renderModerationScreens()}
-      </AppStack>
+      <LiveSessionFrame>
+        <AppStack>
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+          {renderMatchScreens()}
+          {renderFeedScreens()}
+          {renderInterestsScreens()}
+          {renderInboxScreens()}
+          {renderProfileScreens()}
+          {renderEditInterestsScreen()}
+          {renderSettingsScreens()}
+          {renderLegalScreens()}
+          {role === 'moderator' && renderModerationScreens()}
+        </AppStack>
+      </LiveSessionFrame>
       <MatchListeners />
       <InboxListeners />
       <PushListeners />

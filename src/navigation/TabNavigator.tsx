@@ -1,11 +1,10 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { StyleSheet, View } from 'react-native';
-import { sizes, spacing, TabBar, useBottomOffset } from '../design-system';
+import { TabBar } from '../design-system';
 import { FeedTabScreen } from '../screens/feed/routes';
 import { useUnreadCount } from '../screens/inbox/hooks/useUnreadCount';
 import { InboxTabScreen } from '../screens/inbox/routes';
 import { InterestsTabScreen } from '../screens/interests/routes';
-import { LiveSessionBar, MatchTabScreen } from '../screens/match/routes';
+import { MatchTabScreen } from '../screens/match/routes';
 import { YouTabScreen } from '../screens/profile/routes';
 import type { TabParamList } from './types';
 
@@ -34,7 +33,6 @@ export function TabNavigator() {
 
 function FloatingTabBar({ state, navigation }: BottomTabBarProps) {
   const unreadCount = useUnreadCount();
-  const accessoryBottom = useBottomOffset() + sizes.tabBar + spacing.sm;
   const items = TABS.map(({ name, icon }) => ({
     key: name,
     label: name,
@@ -50,19 +48,10 @@ function FloatingTabBar({ state, navigation }: BottomTabBarProps) {
   }
 
   return (
-    <>
-      <View style={[styles.accessory, { bottom: accessoryBottom }]}>
-        <LiveSessionBar />
-      </View>
-      <TabBar<string>
-        items={items}
-        activeKey={state.routeNames[state.index] ?? 'Match'}
-        onSelect={selectTab}
-      />
-    </>
+    <TabBar<string>
+      items={items}
+      activeKey={state.routeNames[state.index] ?? 'Match'}
+      onSelect={selectTab}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  accessory: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
-});

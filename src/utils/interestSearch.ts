@@ -1,20 +1,10 @@
 import { interestCategories, type InterestCategory } from '../design-system';
+import { splitWords } from './text';
 
 interface SearchableInterest {
   name: string;
   category: InterestCategory;
   synonyms: string[];
-}
-
-/** The words of `text` in lower case, without accents or punctuation. `&` reads as "and". */
-function splitWords(text: string): string[] {
-  return text
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/[\p{M}'’]/gu, '')
-    .replaceAll('&', ' and ')
-    .split(/[^\p{L}\p{N}]+/u)
-    .filter((word) => word !== '');
 }
 
 /** Word boundaries inside the match are ignored, so `scifi` and `SCI FI` both find "Sci-fi". */

@@ -13,3 +13,14 @@ export function extractDigits(text: string): string {
     )
     .replace(/\D/g, '');
 }
+
+/** The words of `text` in lower case, without accents or punctuation. `&` reads as "and". */
+export function splitWords(text: string): string[] {
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\p{M}'’]/gu, '')
+    .replaceAll('&', ' and ')
+    .split(/[^\p{L}\p{N}]+/u)
+    .filter((word) => word !== '');
+}

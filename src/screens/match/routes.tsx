@@ -1,28 +1,21 @@
-import { PendingScreen } from '../../navigation/PendingScreen';
 import { Stack } from '../../navigation/Stack';
+import { RecentChatsScreen } from './RecentChatsScreen';
+import { SessionScreen } from './SessionScreen';
+
+export { LiveSessionFrame } from './components/LiveSessionFrame';
+export { HomeScreen as MatchTabScreen } from './HomeScreen';
+export { MatchListeners } from './MatchListeners';
 
 export type MatchParamList = {
   Session: { sessionId: string };
   RecentChats: undefined;
 };
 
-export const MatchTabScreen = PendingScreen;
-
 export function renderMatchScreens() {
   return (
     <Stack.Group>
-      <Stack.Screen name="Session" component={PendingScreen} />
-      <Stack.Screen name="RecentChats" component={PendingScreen} />
+      <Stack.Screen name="Session" component={SessionScreen} />
+      <Stack.Screen name="RecentChats" component={RecentChatsScreen} />
     </Stack.Group>
   );
-}
-
-/** Mounted once while a member is signed in. */
-export function MatchListeners() {
-  return null;
-}
-
-/** Rendered directly above the tab bar. */
-export function LiveSessionBar() {
-  return null;
 }
