@@ -1,6 +1,7 @@
 import { startApp, type AppExtensions } from './app.js';
 import type { Context } from './context.js';
 import { migrateDatabase } from './db/migrate.js';
+import { startMetricsServer } from './metrics-server.js';
 import { startBackgroundWork } from './jobs/background.js';
 
 /** Migrates, then runs the API and the background work until SIGINT or SIGTERM. Returns the port. */
@@ -9,6 +10,7 @@ export async function runServer(context: Context, extensions?: AppExtensions): P
   await migrateDatabase(pool, logger);
   const app = await startApp(context, extensions);
   const stopBackgroundWork = await startBackgroundWork(context);
+  await startMetricsServer(context);
 
   let isStopping = false;
   async function stopServer(): Promise<void> {
