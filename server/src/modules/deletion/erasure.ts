@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { Context } from '../../context.js';
 import type { Transaction } from '../../db/database.js';
 import { isAnyOf } from '../../db/expressions.js';
-import { lockConversations } from '../../db/locks.js';
+import { lockConversations, lockUsers } from '../../db/locks.js';
 import { defineJob } from '../../jobs/job.js';
 import { idSchema } from '../../validation.js';
 import { listMembers, publishThreadUpdates } from '../threads/queries.js';
@@ -16,7 +16,7 @@ const eraseMessages: ErasureStep = async (transaction, userId) => {
   const rows = await transaction
     .selectFrom('conversations')
     .select('id')
-    .where((eb) => eb('userAId', '=', userId).or('userBId', '=', userId))
+    .where(sql<boolean>`${userId} in (user_a_id, user_b_id)`)
     .execute();
   const conversationIds = rows.map((row) => row.id);
   const conversations = await lockConversations(transaction, conversationIds);
@@ -64,11 +64,22 @@ const eraseReports: ErasureStep = async (transaction, userId) => {
     .execute();
 };
 
-const eraseRelationships: ErasureStep = async (transaction, userId) => {
-  await transaction
-    .deleteFrom('follows')
-    .where((eb) => eb('followerId', '=', userId).or('followeeId', '=', userId))
+/** Each deleted follow updates two users' counts, so their locks are taken first, in order. */
+const eraseFollows: ErasureStep = async (transaction, userId) => {
+  const involvesUser = sql<boolean>`(follower_id = ${userId} or followee_id = ${userId})`;
+  const follows = await transaction
+    .selectFrom('follows')
+    .select(['followerId', 'followeeId'])
+    .where(involvesUser)
     .execute();
+  await lockUsers(
+    transaction,
+    follows.flatMap((follow) => [follow.followerId, follow.followeeId]),
+  );
+  await transaction.deleteFrom('follows').where(involvesUser).execute();
+};
+
+const eraseMutesAndBlocks: ErasureStep = async (transaction, userId) => {
   await transaction
     .deleteFrom('mutes')
     .where((eb) => eb('ownerId', '=', userId).or('targetId', '=', userId))
@@ -88,7 +99,13 @@ const eraseProfileAndPosts: ErasureStep = async (transaction, userId) => {
   await transaction.deleteFrom('profiles').where('userId', '=', userId).execute();
 };
 
-const ERASURE_STEPS = [eraseMessages, eraseReports, eraseRelationships, eraseProfileAndPosts];
+const ERASURE_STEPS = [
+  eraseMessages,
+  eraseReports,
+  eraseFollows,
+  eraseMutesAndBlocks,
+  eraseProfileAndPosts,
+];
 
 /** Each step commits on its own and is idempotent, so a retry resumes an interrupted erasure. */
 async function eraseUser(context: Context, userId: string): Promise<void> {

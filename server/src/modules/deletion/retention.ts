@@ -9,7 +9,6 @@ import { eraseMedia } from './media-erasure.js';
 const HOURLY = '17 * * * *';
 const TRANSCRIPT_BATCH_SIZE = 500;
 const UNATTACHED_UPLOAD_SECONDS = SECONDS_PER_DAY;
-const MATCH_REQUEST_SECONDS = SECONDS_PER_DAY;
 /** Longer than a code's lifetime, because the hourly limit per address counts expired codes. */
 const SIGN_IN_CODE_SECONDS = SECONDS_PER_HOUR;
 
@@ -17,7 +16,7 @@ function defineRetentionJob(name: string, run: (context: Context) => Promise<voi
   return defineJob({ name, schedule: HOURLY, payloadSchema: z.object({}), run });
 }
 
-/** A revealed session keeps its ice-breakers for the Common Card; its text lives in the thread. */
+/** A revealed session has only its ice-breakers left, which its Common Card shows. */
 async function eraseOldTranscripts({ db, clock }: Context): Promise<void> {
   const cutoff = addSeconds(clock.now(), -LIMITS.recentSessionDays * SECONDS_PER_DAY);
   let sessionCount;
@@ -32,7 +31,7 @@ async function eraseOldTranscripts({ db, clock }: Context): Promise<void> {
         returning id, state
       ), erased as (
         delete from messages using expired
-        where conversation_id = expired.id and (expired.state = 'ended' or kind = 'text')
+        where conversation_id = expired.id and expired.state = 'ended'
       )
       select id from expired
     `.execute(db);
@@ -48,11 +47,6 @@ async function eraseExpiredRecords({ db, clock }: Context): Promise<void> {
     .execute();
   await db.deleteFrom('authTokens').where('expiresAt', '<=', now).execute();
   await db.deleteFrom('suspensionHolds').where('suspendedUntil', '<=', now).execute();
-  await db
-    .deleteFrom('matchRequests')
-    .where('state', '!=', 'searching')
-    .where('createdAt', '<=', addSeconds(now, -MATCH_REQUEST_SECONDS))
-    .execute();
   await db
     .deleteFrom('reportEvidence')
     .using('reports')

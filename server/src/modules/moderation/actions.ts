@@ -5,6 +5,7 @@ import { lockUsers } from '../../db/locks.js';
 import { ApiError, createNotFoundError } from '../../errors.js';
 import { LIMITS } from '../../limits.js';
 import { applyProfileChanges } from '../account/service.js';
+import { removePost } from '../posts/service.js';
 import { eraseMessageContent } from '../threads/message-changes.js';
 import { listAvailableActions, selectReviewableReports, type ReportRow } from './queries.js';
 import type { ReportAction } from './schemas.js';
@@ -13,12 +14,7 @@ import { suspendUser } from './suspensions.js';
 /** Removes a reported post or message, which also settles its other reports of the same reason. */
 async function removePostOrMessage(transaction: Transaction, report: ReportRow): Promise<void> {
   const { targetType, targetId, targetUserId } = report;
-  if (targetType === 'post')
-    await transaction
-      .updateTable('posts')
-      .set({ state: 'removed' })
-      .where('id', '=', targetId)
-      .execute();
+  if (targetType === 'post') await removePost(transaction, targetId);
   else if (targetType === 'message') await eraseMessageContent(transaction, targetId);
   else return;
 

@@ -6,8 +6,10 @@ import type { Sweep } from '../../jobs/sweep.js';
 import { LIMITS } from '../../limits.js';
 import { publishDisconnect } from '../../realtime/publish.js';
 import { hashAuthId } from '../auth/service.js';
+import { cancelSearch } from '../matching/service.js';
 import { loadPersons } from '../people/person.js';
 import { lockSessionAndThreads } from '../safety/conversation-locks.js';
+import { endLiveSession } from '../sessions/lifecycle.js';
 
 const EXPIRY_INTERVAL_MS = 10_000;
 
@@ -24,7 +26,9 @@ export async function endUserActivity(
   userId: string,
   closeReason: 'suspended' | 'unauthorized',
 ): Promise<void> {
+  await cancelSearch(context, transaction, userId);
   await lockSessionAndThreads(transaction, userId);
+  await endLiveSession(context, transaction, userId, { reason: 'left' });
   await publishDisconnect(transaction, { userId, reason: closeReason });
 }
 

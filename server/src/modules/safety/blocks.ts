@@ -5,6 +5,7 @@ import { ApiError, createNotFoundError } from '../../errors.js';
 import { decodeCursor, isBeforeKeyset, toPage } from '../../http/pagination.js';
 import { LIMITS } from '../../limits.js';
 import { loadPersons } from '../people/person.js';
+import { endLiveSession } from '../sessions/lifecycle.js';
 import { refreshThreadAccess } from '../threads/access.js';
 import { lockSessionAndThreads } from './conversation-locks.js';
 import { resolveTargetUserId, type Target } from './targets.js';
@@ -40,6 +41,7 @@ export async function applyBlock(
     .where('followeeId', 'in', [ownerId, targetId])
     .execute();
   await lockSessionAndThreads(transaction, ownerId, targetId);
+  await endLiveSession(context, transaction, ownerId, { reason: 'blocked', partnerId: targetId });
   await refreshThreadAccess(transaction, ownerId, targetId);
 }
 
