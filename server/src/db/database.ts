@@ -32,6 +32,11 @@ export function createPool(connectionString: string, maxSize: number, logger: Lo
 export function createDatabase(pool: pg.Pool): Database {
   return new Kysely<DB>({
     dialect: new PostgresDialect({ pool }),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+    plugins: [
+      new CamelCasePlugin({
+        maintainNestedObjectKeys: true,
+        underscoreBetweenUppercaseLetters: true,
+      }),
+    ],
   });
 }
