@@ -10,3 +10,9 @@ Object.assign(globalThis, { WebSocket });
 // Unmounting comes after each file's own afterEach hooks, which may need the rendered app.
 beforeEach(cleanupAsync);
 afterAll(cleanupAsync);
+
+// @react-navigation/stack triggers this deprecation notice on import, once in every test file.
+const printWarning = console.warn;
+console.warn = (...args: unknown[]) => {
+  if (!String(args[0]).startsWith('InteractionManager has been deprecated')) printWarning(...args);
+};
