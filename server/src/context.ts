@@ -9,6 +9,7 @@ import { createMetrics, type Metrics } from './metrics.js';
 import { createAppleClient, type AppleClient } from './modules/auth/apple-client.js';
 import { createSmtpMailer, type Mailer } from './modules/auth/mailer.js';
 import { createPushSender, type PushSender } from './modules/push/sender.js';
+import { createDirectoryMediaStore, type MediaStore } from './modules/media/store.js';
 import { SocketRegistry } from './realtime/socket-registry.js';
 
 /** The dependencies of every service. An entry point may replace members with stand-ins. */
@@ -25,6 +26,7 @@ export interface Context {
   sockets: SocketRegistry;
   mailer: Mailer;
   pushSender: PushSender;
+  mediaStore: MediaStore;
 }
 
 export function createContext(config: Config, clock: Clock, logger: Logger): Context {
@@ -43,5 +45,6 @@ export function createContext(config: Config, clock: Clock, logger: Logger): Con
     sockets: new SocketRegistry(clock),
     mailer: createSmtpMailer(config),
     pushSender: createPushSender(config, db, clock),
+    mediaStore: createDirectoryMediaStore(config.MEDIA_DIRECTORY, clock),
   };
 }

@@ -1,3 +1,15 @@
 import type { ServerModule } from '../server-module.js';
+import { mediaRoutes } from './routes.js';
 
-export const mediaModule: ServerModule = {};
+const STAGING_SWEEP_INTERVAL_MS = 10 * 60 * 1000;
+
+export const mediaModule: ServerModule = {
+  routes: mediaRoutes,
+  sweeps: [
+    {
+      name: 'deleteStaleStagingDirectories',
+      intervalMs: STAGING_SWEEP_INTERVAL_MS,
+      run: (context) => context.mediaStore.deleteStaleStagingDirectories(),
+    },
+  ],
+};

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { LIMITS } from '../../limits.js';
 
 export const mediaTypeSchema = z.enum(['photo', 'video', 'voice']).meta({ id: 'MediaType' });
 
@@ -18,3 +19,20 @@ export const mediaRefSchema = z
   .meta({ id: 'MediaRef' });
 
 export type MediaRef = z.infer<typeof mediaRefSchema>;
+
+export const mediaVariantSchema = z.enum(['original', 'thumbnail']);
+
+export type MediaVariant = z.infer<typeof mediaVariantSchema>;
+
+const waveformSchema = z
+  .string()
+  .transform((text) => text.split(',').map(Number))
+  .pipe(z.array(z.int().min(0).max(LIMITS.waveformMaxLevel)).max(LIMITS.waveformMaxLength))
+  .describe('For a voice note: its levels, separated by commas.');
+
+export const uploadFieldsSchema = z.object({ waveform: waveformSchema.optional() });
+
+export const uploadBodySchema = uploadFieldsSchema.extend({
+  file: z.file().describe('JPEG, PNG, WebP, GIF, HEIC, M4A, MP4 or MOV.'),
+  poster: z.file().optional().describe('For a video: a picture of one frame.'),
+});

@@ -1,10 +1,10 @@
+import { timingSafeEqual } from 'node:crypto';
 import { SECONDS_PER_HOUR } from '../../clock.js';
 import type { Context } from '../../context.js';
 import { computeKeyedHash } from '../../hashing.js';
+import type { MediaVariant } from './schemas.js';
 
-export type MediaVariant = 'original' | 'thumbnail';
-
-export function computeMediaSignature(
+function computeMediaSignature(
   { config }: Context,
   key: string,
   variant: MediaVariant,
@@ -19,4 +19,19 @@ export function createMediaUrl(context: Context, key: string, variant: MediaVari
   const expires = (currentHour + 2) * SECONDS_PER_HOUR;
   const signature = computeMediaSignature(context, key, variant, expires);
   return `/media/${key}/${variant}?expires=${expires}&signature=${signature}`;
+}
+
+export function isValidMediaSignature(
+  context: Context,
+  key: string,
+  variant: MediaVariant,
+  { expires, signature }: { expires: number; signature: string },
+): boolean {
+  const expected = Buffer.from(computeMediaSignature(context, key, variant, expires));
+  const actual = Buffer.from(signature);
+  return (
+    expires * 1000 > context.clock.now().getTime() &&
+    actual.length === expected.length &&
+    timingSafeEqual(actual, expected)
+  );
 }
