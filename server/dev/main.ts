@@ -10,6 +10,7 @@ import { createLogger } from '../src/logger.js';
 import { runServer } from '../src/run-server.js';
 import { createAdjustableClock } from './adjustable-clock.js';
 import { createDevDatabaseIfMissing, DEV_DATABASE_URL } from './databases.js';
+import { startDemoPartner } from './demo-partner/index.js';
 import { DEV_ENVIRONMENT } from './environment.js';
 import { createFakePushSender } from './fake-push-sender.js';
 import { createDevRoutes } from './routes.js';
@@ -41,6 +42,7 @@ async function runDevServer(): Promise<void> {
     routes: createDevRoutes(smtpSink, clock, demoPartner),
     middleware: [cors()],
   });
+  await startDemoPartner(context, `http://127.0.0.1:${port}`, demoPartner);
   console.log(`Quindi API listening on http://localhost:${port}`);
 }
 

@@ -2,7 +2,7 @@ import type { SessionState } from '../../src/db/schema.generated.js';
 import { LIMITS } from '../../src/limits.js';
 import { loadSearchers } from '../../src/modules/matching/queries.js';
 import { commitPairs } from '../../src/modules/matching/round.js';
-import type { MatchStatus } from '../../src/modules/matching/schemas.js';
+import type { MatchRequest, MatchStatus } from '../../src/modules/matching/schemas.js';
 import type { Session } from '../../src/modules/sessions/schemas.js';
 import { createConnectedMember, type TestMember } from './members.js';
 import type { TestServer } from './test-server.js';
@@ -18,8 +18,11 @@ export async function fetchSession(member: TestMember, sessionId: string): Promi
 }
 
 /** Commits exactly this pair, without advancing the clock and whoever else is searching. */
-async function matchMembers({ context }: TestServer, members: TestMember[]): Promise<string> {
-  await Promise.all(members.map((member) => member.post('/match-requests')));
+async function matchMembers(
+  { context }: TestServer,
+  members: [TestMember, TestMember],
+): Promise<string> {
+  await Promise.all(members.map(requestMatch));
   const searchers = await loadSearchers(context.db, context.clock.now());
   const [first, second] = members.map(({ id }) => searchers.find(({ userId }) => userId === id));
   if (first && second) {
@@ -27,7 +30,7 @@ async function matchMembers({ context }: TestServer, members: TestMember[]): Pro
       .transaction()
       .execute((transaction) => commitPairs(context, transaction, [[first, second]]));
   }
-  const sessionId = (await members[0]?.get<MatchStatus>('/match-status'))?.body.liveSessionId;
+  const sessionId = (await fetchMatchStatus(members[0])).liveSessionId;
   if (!sessionId) throw new Error('The members are excluded from each other or cannot search.');
   return sessionId;
 }
@@ -51,8 +54,8 @@ export async function advanceSession(
     await server.advanceTime(LIMITS.sessionDurationSeconds - elapsedMs / 1000);
   }
   if (state === 'revealPending') return { threadId: '' };
-  await first.post(`${path}/reveal`, { reveal: true });
-  const vote = await second.post<Session>(`${path}/reveal`, { reveal: state === 'revealed' });
+  await castVote(first, sessionId, true);
+  const vote = await castVote(second, sessionId, state === 'revealed');
   return { threadId: vote.body.threadId ?? '' };
 }
 
@@ -74,4 +77,32 @@ export async function createSession(server: TestServer, state: SessionState) {
     createConnectedMember(server),
   ]);
   return arrangeSession(server, state, first, second);
+}
+
+export async function requestMatch(member: TestMember): Promise<MatchRequest> {
+  return (await member.post<MatchRequest>('/match-requests')).body;
+}
+
+export async function fetchMatchStatus(member: TestMember): Promise<MatchStatus> {
+  return (await member.get<MatchStatus>('/match-status')).body;
+}
+
+export function listIcebreakers({ messages }: Session) {
+  return messages.filter((message) => message.kind === 'icebreaker');
+}
+
+/** Answers the ice-breaker at `position`, counted from 1. */
+export async function answerIcebreaker(
+  member: TestMember,
+  sessionId: string,
+  answer: boolean,
+  position = 1,
+) {
+  const icebreaker = listIcebreakers(await fetchSession(member, sessionId))[position - 1];
+  const body = { icebreakerId: icebreaker?.icebreakerId, answer };
+  return member.post<Session>(`/sessions/${sessionId}/answers`, body);
+}
+
+export function castVote(member: TestMember, sessionId: string, reveal: boolean) {
+  return member.post<Session>(`/sessions/${sessionId}/reveal`, { reveal });
 }
