@@ -7,13 +7,8 @@ import { detachMedia } from '../media/attachments.js';
 import { reactionsSchema } from '../messages/schemas.js';
 import { findPartnerId } from '../messages/service.js';
 import { loadMessageViews, type MessageRow } from '../messages/views.js';
-import {
-  assertThreadOpen,
-  listMembers,
-  lockThread,
-  publishThreadUpdates,
-  recountUnreadMessages,
-} from './queries.js';
+import { assertThreadOpen, lockThread } from './access.js';
+import { listMembers, publishThreadUpdates, recountUnreadMessages } from './queries.js';
 
 interface MessageRef {
   id: string;

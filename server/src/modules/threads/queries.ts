@@ -1,10 +1,7 @@
-import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import type { Database, Transaction } from '../../db/database.js';
-import { lockConversations, type Conversation } from '../../db/locks.js';
-import { ApiError, createNotFoundError } from '../../errors.js';
+import type { Conversation } from '../../db/locks.js';
 import { publishEvents } from '../../realtime/publish.js';
-import { findPartnerId } from '../messages/service.js';
 import { isThreadOfPair } from './policy.js';
 
 export async function findThreadId(db: Database, userId: string, partnerId: string) {
@@ -25,11 +22,11 @@ export async function findOrCreateThread(
 ): Promise<string> {
   const existingId = await findThreadId(transaction, userId, partnerId);
   if (existingId) return existingId;
-  const id = randomUUID();
-  await sql`
-    insert into conversations (id, kind, user_a_id, user_b_id, is_open)
-    values (${id}, 'thread', ${userId}, ${partnerId}, true)
-  `.execute(transaction);
+  const { id } = await transaction
+    .insertInto('conversations')
+    .values({ kind: 'thread', userAId: userId, userBId: partnerId, isOpen: true })
+    .returning('id')
+    .executeTakeFirstOrThrow();
   await transaction
     .insertInto('threads')
     .values({ id, origin: 'follow', createdAt: now })
@@ -42,18 +39,6 @@ export async function findOrCreateThread(
     ])
     .execute();
   return id;
-}
-
-/** Locks a thread for one of its members. Anyone else gets the uniform 404. */
-export async function lockThread(transaction: Transaction, threadId: string, userId: string) {
-  const [conversation] = await lockConversations(transaction, [threadId]);
-  const partnerId = conversation?.kind === 'thread' && findPartnerId(conversation, userId);
-  if (!conversation || !partnerId) throw createNotFoundError();
-  return { conversation, partnerId };
-}
-
-export function assertThreadOpen(conversation: Conversation): void {
-  if (!conversation.isOpen) throw new ApiError('thread_read_only', 'The thread is read-only.');
 }
 
 export function updateMember(transaction: Transaction, threadId: string, userId: string) {

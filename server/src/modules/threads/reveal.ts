@@ -3,7 +3,8 @@ import type { Context } from '../../context.js';
 import type { Transaction } from '../../db/database.js';
 import { createNextMessage, insertMessages } from '../messages/queries.js';
 import type { RevealDetails } from '../messages/schemas.js';
-import { findOrCreateThread, listMembers, lockThread, publishThreadUpdates } from './queries.js';
+import { lockThread } from './access.js';
+import { findOrCreateThread, listMembers, publishThreadUpdates } from './queries.js';
 
 /**
  * Continues a mutually revealed session in the pair's thread, and returns the thread's id.

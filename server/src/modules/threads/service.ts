@@ -6,11 +6,11 @@ import type { ThreadMembers } from '../../db/schema.generated.js';
 import { publishEvents } from '../../realtime/publish.js';
 import { loadPersons } from '../people/person.js';
 import { assertUserVisible } from '../people/visibility.js';
+import { lockThread } from './access.js';
 import { assertMessagingAllowed, isMessagingAllowed } from './policy.js';
 import {
   findOrCreateThread,
   findThreadId,
-  lockThread,
   publishThreadUpdates,
   recountUnreadMessages,
   updateMember,
