@@ -1,7 +1,7 @@
 import { useMember } from '../contexts/AccountContext';
 import { useRealtimeConnection } from '../hooks/useRealtimeConnection';
 import { renderFeedScreens } from '../screens/feed/routes';
-import { InboxListeners, renderInboxScreens } from '../screens/inbox/routes';
+import { renderInboxScreens } from '../screens/inbox/routes';
 import { renderInterestsScreens } from '../screens/interests/routes';
 import { LiveSessionFrame, MatchListeners, renderMatchScreens } from '../screens/match/routes';
 import { renderModerationScreens } from '../screens/moderation/routes';
@@ -39,7 +39,6 @@ export function MemberNavigator() {
         </AppStack>
       </LiveSessionFrame>
       <MatchListeners />
-      <InboxListeners />
       <PushListeners />
       <SettingsListeners />
     </>

@@ -35,7 +35,7 @@ function getHistoryKey({ threadId, anchorSequence }: HistoryRange) {
   return [...threadKeys.history(threadId), anchorSequence];
 }
 
-function getCachedHistory(range: HistoryRange): ThreadHistory | undefined {
+export function getCachedHistory(range: HistoryRange): ThreadHistory | undefined {
   return queryClient.getQueryData<ThreadHistory>(getHistoryKey(range));
 }
 

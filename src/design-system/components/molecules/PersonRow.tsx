@@ -11,6 +11,8 @@ interface PersonRowProps extends Omit<AvatarProps, 'size'> {
   /** Follows the name, for example a `Tag`. */
   nameAccessory?: ReactNode;
   subtitle?: ReactNode;
+  /** Ends the subtitle's line, for example a `Badge`. */
+  subtitleAccessory?: ReactNode;
   /** Rendered outside the pressable area, so it may be a control. */
   trailing?: ReactNode;
   onPress?: () => void;
@@ -27,6 +29,7 @@ export function PersonRow({
   avatarSize = sizes.avatar,
   nameAccessory,
   subtitle,
+  subtitleAccessory,
   trailing,
   onPress,
   onLongPress,
@@ -43,9 +46,12 @@ export function PersonRow({
           {nameAccessory}
         </View>
         {subtitle ? (
-          <Text variant="bodySmall" color="secondary" numberOfLines={1}>
-            {subtitle}
-          </Text>
+          <View style={styles.nameLine}>
+            <Text variant="bodySmall" color="secondary" numberOfLines={1} style={styles.subtitle}>
+              {subtitle}
+            </Text>
+            {subtitleAccessory}
+          </View>
         ) : null}
       </View>
     </>
@@ -106,4 +112,5 @@ const styles = StyleSheet.create({
   skeletonTexts: { flex: 1, gap: spacing.sm },
   nameLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   name: { flexShrink: 1 },
+  subtitle: { flex: 1 },
 });

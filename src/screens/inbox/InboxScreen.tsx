@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { OfflineBanner } from '../../components/OfflineBanner';
+import {
+  FilterChipRow,
+  IconButton,
+  Screen,
+  ScreenHeader,
+  SearchField,
+  spacing,
+} from '../../design-system';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { LIMITS } from '../../services/api/limits.generated';
+import { unreadSummaryOptions } from '../../services/api/threads';
+import type { InboxFilter } from '../../services/threads/threadCache';
+import { SearchResults } from './components/SearchResults';
+import { ThreadList } from './components/ThreadList';
+import { useSearchText } from './hooks/useSearchText';
+
+export function InboxScreen() {
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const [filter, setFilter] = useState<InboxFilter>('all');
+  const { text, setText, searchQuery } = useSearchText();
+  const requestCount = useQuery(unreadSummaryOptions).data?.requestCount ?? 0;
+  const filterOptions = [
+    { value: 'all', label: 'All' },
+    { value: 'matches', label: 'Matches' },
+    { value: 'unread', label: 'Unread' },
+    { value: 'requests', label: requestCount > 0 ? `Requests · ${requestCount}` : 'Requests' },
+  ] as const;
+
+  return (
+    <Screen edges={['top']}>
+      <ScreenHeader
+        title="Inbox"
+        actions={
+          <IconButton
+            icon="edit"
+            accessibilityLabel="New message"
+            disabled={!isOnline}
+            onPress={() => navigation.navigate('NewMessage')}
+          />
+        }
+      />
+      <OfflineBanner message="You’re offline. These are your saved conversations." />
+      <SearchField
+        label="Search conversations"
+        value={text}
+        onChangeText={setText}
+        maxLength={LIMITS.searchQueryMaxLength}
+        style={styles.search}
+      />
+      {searchQuery === '' ? (
+        <>
+          <FilterChipRow options={filterOptions} value={filter} onChange={setFilter} />
+          <ThreadList key={filter} filter={filter} onShowAll={() => setFilter('all')} />
+        </>
+      ) : (
+        <SearchResults searchQuery={searchQuery} onClear={() => setText('')} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ search: { marginHorizontal: spacing.gutter } });

@@ -1,0 +1,68 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { PushPermissionCard } from '../../../components/push/PushPermissionCard';
+import { ActionSheet, spacing, Text, useTabBarInset } from '../../../design-system';
+import type { Schemas } from '../../../services/api/types';
+import type { InboxFilter } from '../../../services/threads/threadCache';
+import { useInbox } from '../hooks/useInbox';
+import { listThreadActions } from '../threadActions';
+import { InboxEmptyState } from './InboxEmptyState';
+import { PagedList } from './PagedList';
+import { getTimeText, ThreadRow } from './ThreadRow';
+
+type Thread = Schemas['Thread'];
+
+const getThreadId = (thread: Thread) => thread.id;
+
+export function ThreadList({ filter, onShowAll }: { filter: InboxFilter; onShowAll: () => void }) {
+  const navigation = useNavigation();
+  const list = useInbox(filter);
+  const [menuThread, setMenuThread] = useState<Thread | null>(null);
+  // Rendering at each return to the inbox brings the relative times up to date.
+  useIsFocused();
+
+  const openThread = useCallback(
+    (thread: Thread) => navigation.navigate('Thread', { threadId: thread.id }),
+    [navigation],
+  );
+
+  const header =
+    filter === 'requests' ? (
+      <Text variant="bodySmall" color="secondary" style={styles.header}>
+        These people won’t know you’ve seen their message until you accept.
+      </Text>
+    ) : (
+      <PushPermissionCard surface="inbox" style={styles.header} />
+    );
+
+  return (
+    <>
+      <PagedList
+        list={list}
+        keyExtractor={getThreadId}
+        renderItem={({ item }) => (
+          <ThreadRow
+            thread={item}
+            timeText={getTimeText(item)}
+            onOpen={openThread}
+            onOpenMenu={setMenuThread}
+          />
+        )}
+        ListHeaderComponent={list.items.length > 0 ? header : null}
+        emptyState={<InboxEmptyState filter={filter} onShowAll={onShowAll} />}
+        bottomInset={useTabBarInset()}
+      />
+      {menuThread && (
+        <ActionSheet
+          isOpen
+          title={menuThread.partner.name}
+          actions={listThreadActions(menuThread)}
+          onClose={() => setMenuThread(null)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ header: { marginVertical: spacing.sm } });

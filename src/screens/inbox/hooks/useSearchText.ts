@@ -1,0 +1,16 @@
+import { useEffect, useState } from 'react';
+
+const SEARCH_DEBOUNCE_MS = 250;
+
+/** The text of a search field, and the `searchQuery` that follows it after a pause in typing. */
+export function useSearchText() {
+  const [text, setText] = useState('');
+  const [debouncedText, setDebouncedText] = useState('');
+
+  useEffect(() => {
+    const timer = setTimeout(() => setDebouncedText(text), text === '' ? 0 : SEARCH_DEBOUNCE_MS);
+    return () => clearTimeout(timer);
+  }, [text]);
+
+  return { text, setText, searchQuery: debouncedText.trim() };
+}
