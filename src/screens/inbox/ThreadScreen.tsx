@@ -1,23 +1,33 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { ChatLayout } from '../../components/chat/ChatLayout';
 import { CommonCardSheet } from '../../components/commonCard/CommonCardSheet';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { QueryState } from '../../components/QueryState';
+import { SafetySheet } from '../../components/safety/SafetySheet';
 import { EmptyState, spacing } from '../../design-system';
 import type { ScreenProps } from '../../navigation/types';
 import { ThreadBody } from './components/ThreadBody';
 import { ThreadHeader } from './components/ThreadHeader';
-import { ThreadMenu, type ThreadMenuRequest } from './components/ThreadMenu';
+import { ThreadMenu } from './components/ThreadMenu';
 import { ThreadSkeleton } from './components/ThreadSkeleton';
 import { useThreadSubject } from './hooks/useThreadSubject';
+
+type OpenSheet =
+  | { type: 'menu' }
+  | { type: 'report' | 'block'; messageId?: string }
+  | { type: 'card'; sessionId: string };
 
 export function ThreadScreen({ route: { params }, navigation }: ScreenProps<'Thread'>) {
   const subjectQuery = useThreadSubject(params);
   const subject = subjectQuery.data;
   const threadId = subject?.thread?.id;
-  const [menuRequest, setMenuRequest] = useState<ThreadMenuRequest | null>(null);
-  const [cardSessionId, setCardSessionId] = useState<string | null>(null);
+  const [sheet, setSheet] = useState<OpenSheet | null>(null);
+  const closeSheet = () => setSheet(null);
+  const openCommonCard = useCallback(
+    (sessionId: string) => setSheet({ type: 'card', sessionId }),
+    [],
+  );
 
   // Notifications recognize the open conversation by the route's `threadId`.
   useEffect(() => {
@@ -26,7 +36,7 @@ export function ThreadScreen({ route: { params }, navigation }: ScreenProps<'Thr
 
   return (
     <ChatLayout>
-      <ThreadHeader subject={subject} onOpenMenu={() => setMenuRequest({ step: 'menu' })} />
+      <ThreadHeader subject={subject} onOpenMenu={() => setSheet({ type: 'menu' })} />
       <OfflineBanner
         message="You’re offline. You can send again once you’re back."
         style={styles.banner}
@@ -48,26 +58,38 @@ export function ThreadScreen({ route: { params }, navigation }: ScreenProps<'Thr
           <ThreadBody
             subject={loadedSubject}
             focusSequence={'focusSequence' in params ? params.focusSequence : undefined}
-            onBlock={() => setMenuRequest({ step: 'block' })}
-            onReport={(message) => setMenuRequest({ step: 'report', messageId: message.id })}
-            onOpenCommonCard={setCardSessionId}
+            onBlock={() => setSheet({ type: 'block' })}
+            onReport={(message) => setSheet({ type: 'report', messageId: message.id })}
+            onOpenCommonCard={openCommonCard}
           />
         )}
       </QueryState>
-      {subject && menuRequest && (
+      {subject && sheet?.type === 'menu' && (
         <ThreadMenu
-          request={menuRequest}
           subject={subject}
-          onOpenCommonCard={setCardSessionId}
-          onClose={() => setMenuRequest(null)}
+          onOpenCommonCard={openCommonCard}
+          onReport={() => setSheet({ type: 'report' })}
+          onBlock={() => setSheet({ type: 'block' })}
+          onClose={closeSheet}
         />
       )}
-      {cardSessionId !== null && (
+      {subject && (sheet?.type === 'report' || sheet?.type === 'block') && (
+        <SafetySheet
+          target={
+            sheet.messageId
+              ? { type: 'message', id: sheet.messageId, person: subject.partner }
+              : { type: 'user', person: subject.partner }
+          }
+          initialStep={sheet.type}
+          onClose={closeSheet}
+        />
+      )}
+      {sheet?.type === 'card' && (
         <CommonCardSheet
           isOpen
-          sessionId={cardSessionId}
+          sessionId={sheet.sessionId}
           partnerName={subject?.partner.name}
-          onClose={() => setCardSessionId(null)}
+          onClose={closeSheet}
         />
       )}
     </ChatLayout>
