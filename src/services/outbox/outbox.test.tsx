@@ -27,21 +27,27 @@ async function rejectFrame(frameIndex: number, code: Schemas['ErrorCode']): Prom
   await server.emit({ type: 'message.error', clientMessageId, code, message: 'Scripted failure.' });
 }
 
-/** Records the timers that are set from now on, so that a test can fire one early. */
+const realSetTimeout = globalThis.setTimeout;
+
+/** Lets a test fire one timer early. Jest's fake timers would also expire the socket's heartbeat. */
 function interceptTimers() {
-  const spy = jest.spyOn(globalThis, 'setTimeout');
-  return async function fireTimer(delayMs: number): Promise<void> {
-    const getIndex = () => spy.mock.calls.findLastIndex(([, delay]) => delay === delayMs);
-    await waitFor(() => expect(getIndex()).toBeGreaterThanOrEqual(0));
-    const callback = spy.mock.calls[getIndex()]?.[0];
-    clearTimeout(spy.mock.results[getIndex()]?.value as number);
-    await act(() => Promise.resolve(callback?.()));
-  };
+  const triggersByDelay = new Map<number, () => void>();
+  Reflect.set(globalThis, 'setTimeout', (callback: () => void, delayMs: number, ...rest: []) => {
+    const timer = realSetTimeout(callback, delayMs, ...rest);
+    triggersByDelay.set(delayMs, () => {
+      clearTimeout(timer);
+      callback();
+    });
+    return timer;
+  });
+  return (delayMs: number) => act(() => Promise.resolve(triggersByDelay.get(delayMs)?.()));
 }
 
 const getSentBodies = () => server.getFrames('message.send').map((frame) => frame.body);
 
-afterEach(() => jest.spyOn(globalThis, 'setTimeout').mockRestore());
+afterEach(() => {
+  globalThis.setTimeout = realSetTimeout;
+});
 
 test('echoes a message at once and shows it as sent after the acknowledgement', async () => {
   await renderChat();
@@ -84,6 +90,15 @@ test('gives one message when a send times out and the user retries', async () =>
     1,
   );
   expect(screen.getAllByText('Hello')).toHaveLength(1);
+  expect(screen.getByText('Sent')).toBeOnTheScreen();
+});
+
+test('accepts an acknowledgement that arrives after the timeout', async () => {
+  await renderChat();
+  const fireTimer = interceptTimers();
+  enqueueTexts(['Hello']);
+  await fireTimer(ACK_TIMEOUT_MS);
+  await acknowledgeFrame(0, 1);
   expect(screen.getByText('Sent')).toBeOnTheScreen();
 });
 

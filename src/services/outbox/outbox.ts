@@ -73,7 +73,6 @@ async function attemptDelivery(delivery: Delivery, attemptNumber: number): Promi
   if (!entry) return;
   try {
     await transmitEntry(entry, controller.signal);
-    markSent(clientMessageId);
   } catch (error) {
     if (controller.signal.aborted) return;
     const errorCode = error instanceof ApiError ? error.code : 'invalid_attachment';
@@ -127,6 +126,8 @@ async function start(): Promise<() => void> {
   const subscriptions = [
     useOutboxStore.subscribe(advanceDeliveries),
     realtimeClient.onStatusChange(advanceDeliveries),
+    // An acknowledgement counts whenever it arrives, also after its attempt has timed out.
+    realtimeClient.subscribe('message.ack', ({ clientMessageId }) => markSent(clientMessageId)),
     onSignOut(() => removeEntries(() => true)),
   ];
   return () => {

@@ -12,35 +12,32 @@ function toFrame({ clientMessageId, conversation, body, replyTo }: OutboxEntry):
     : { ...fields, ...conversation, body: body ?? '' };
 }
 
-/** Sends one frame and resolves at its `message.ack`. Rejects with ApiError. */
+/**
+ * Sends one frame. Rejects with ApiError at its `message.error` or after ACK_TIMEOUT_MS, and
+ * resolves when `signal` aborts, which the outbox does at the acknowledgement.
+ */
 export function transmitEntry(entry: OutboxEntry, signal: AbortSignal): Promise<void> {
   return new Promise((resolve, reject) => {
+    if (signal.aborted) return resolve();
+
     const settle = (error?: ApiError) => {
       clearTimeout(timer);
-      subscriptions.forEach((unsubscribe) => unsubscribe());
+      unsubscribe();
       signal.removeEventListener('abort', handleAbort);
       if (error) reject(error);
       else resolve();
     };
-    const handleAbort = () => settle(new ApiError('cancelled', 'message.send was cancelled'));
-    const handleDisconnect = () => settle(new ApiError('unreachable', 'The socket is closed'));
-
+    const handleAbort = () => settle();
     const timer = setTimeout(() => {
       realtimeClient.verifyConnection();
       settle(new ApiError('unreachable', `No message.ack within ${ACK_TIMEOUT_MS} ms`));
     }, ACK_TIMEOUT_MS);
-    const subscriptions = [
-      realtimeClient.subscribe('message.ack', ({ clientMessageId }) => {
-        if (clientMessageId === entry.clientMessageId) settle();
-      }),
-      realtimeClient.subscribe('message.error', ({ clientMessageId, code, message }) => {
-        if (clientMessageId === entry.clientMessageId) settle(new ApiError(code, message));
-      }),
-      realtimeClient.onStatusChange(handleDisconnect),
-    ];
-    signal.addEventListener('abort', handleAbort);
+    const unsubscribe = realtimeClient.subscribe('message.error', (event) => {
+      if (event.clientMessageId === entry.clientMessageId)
+        settle(new ApiError(event.code, event.message));
+    });
 
-    if (signal.aborted) handleAbort();
-    else if (!realtimeClient.send(toFrame(entry))) handleDisconnect();
+    signal.addEventListener('abort', handleAbort);
+    realtimeClient.send(toFrame(entry));
   });
 }
