@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { afterAll, beforeAll, describe, expect, it, vi } from 'vitest';
+import { beforeAll, describe, expect, it, vi } from 'vitest';
 import { isAnyOf } from '../../src/db/expressions.js';
 import { startCluster, type Cluster } from './cluster.js';
 import { runScenario, WAIT_OPTIONS, type Scenario } from './scenario.js';
@@ -17,12 +17,12 @@ describe.each(Object.entries(faults))('when %s', (_description, injectFault) => 
 
   beforeAll(async () => {
     cluster = await startCluster();
-    scenario = await runScenario(cluster, injectFault);
+    return () => cluster.stop();
   });
 
-  afterAll(async () => {
-    await Promise.all(scenario.clients.map((client) => client.stop()));
-    await cluster.stop();
+  beforeAll(async () => {
+    scenario = await runScenario(cluster, injectFault);
+    return () => Promise.all(scenario.clients.map((client) => client.stop()));
   });
 
   function listStoredMessages(conversationId: string) {
