@@ -40,7 +40,7 @@ export function createDevRoutes(
       summary: 'List the seeded accounts',
       access: 'visitor',
       result: z.object({ items: z.array(loginSchema) }),
-      handle: () => Promise.resolve({ items: TEST_LOGINS }),
+      handle: () => Promise.resolve({ items: [...TEST_LOGINS] }),
     }),
     defineRoute({
       method: 'post',

@@ -25,4 +25,4 @@ export const TEST_LOGINS = [
     role: 'moderator',
     interestSlugs: ['poetry', 'hiking', 'coffee', 'astronomy'],
   },
-];
+] as const;

@@ -1,0 +1,185 @@
+import type { SampleMediaName } from '../sample-media.js';
+import { MINUTES_PER_DAY as DAY, MINUTES_PER_HOUR as HOUR } from './past-context.js';
+import type { PersonKey } from './people.js';
+
+export type SeedPost = [
+  author: PersonKey,
+  ageMinutes: number,
+  interestSlugs: string,
+  body: string,
+  ...media: SampleMediaName[],
+];
+
+export const SPAM_POST: SeedPost = [
+  'dax',
+  5 * HOUR,
+  'chess personal-finance',
+  'Smart players make money while they sleep. Message me for my secret trading signals, only 3 spots left!!',
+];
+
+export const POSTS: SeedPost[] = [
+  [
+    'noor',
+    12,
+    'film-photography',
+    'First roll back from the lab. Thirty-five misses and this one.',
+    'sunrise',
+  ],
+  ['priya', HOUR, 'jazz', 'Trying to hum the tune stuck in my head all week. Anyone?', 'humming'],
+  [
+    'sam',
+    2 * HOUR,
+    'sci-fi-books',
+    'I finished The Left Hand of Darkness on the night bus and missed my stop by a long way. I went in for the politics and stayed for two people hauling a sledge across the ice, slowly learning to trust each other. Nothing explodes, and I have never turned pages faster.\n\nNow everything else on my shelf looks a bit loud. What do you read after a book like that? Quiet, strange and kind, if possible.',
+  ],
+  ['mateo', 3 * HOUR, 'sailing', 'No wind, no hurry. We drifted like this for an hour.', 'waves'],
+  [
+    'jun',
+    4 * HOUR,
+    'ramen cooking',
+    'Fourteen hours of broth, gone in nine minutes. The egg finally behaved.',
+    'ramen',
+  ],
+  [
+    'freya',
+    6 * HOUR,
+    'hiking camping bouldering',
+    'Three days, one tent, and a wall I had no business trying.',
+    'forest',
+    'climbing',
+    'sunrise',
+  ],
+  [
+    'kofi',
+    8 * HOUR,
+    'playing-guitar jazz',
+    'Riff 112. I think this one might be a keeper.',
+    'riff',
+  ],
+  [
+    'zoe',
+    11 * HOUR,
+    'vinyl jazz',
+    'Found Bill Evans in the bargain bin, then took the long way home with it.',
+    'records',
+    'city',
+  ],
+  [
+    'ravi',
+    15 * HOUR,
+    'astronomy film-photography',
+    'Went for the meteors, and got upstaged by a lighthouse.',
+    'lighthouse',
+  ],
+  [
+    'leo',
+    20 * HOUR,
+    'synths jazz',
+    'Spent all evening building a patch that sounds exactly like my fridge. No regrets.',
+  ],
+  [
+    'elif',
+    DAY + 2 * HOUR,
+    'houseplants coffee',
+    'The morning corner. The big one put out a new leaf and I told everyone.',
+    'plants',
+  ],
+  [
+    'theo',
+    DAY + 5 * HOUR,
+    'film-photography hiking',
+    'A whole summer on one roll. These four made the wall.',
+    'lighthouse',
+    'forest',
+    'city',
+    'sunrise',
+  ],
+  [
+    'mara',
+    DAY + 9 * HOUR,
+    'bouldering',
+    'Six weeks on the same yellow problem, and today it just went. The trick was breathing. Who knew.',
+  ],
+  [
+    'hana',
+    2 * DAY,
+    'poetry',
+    'kettle on again\nthe rain has read my notebook\nand left no comment',
+  ],
+  [
+    'ines',
+    2 * DAY + 3 * HOUR,
+    'astronomy coffee',
+    'Saturn is up before dawn this week. Bring a flask and someone who has never seen the rings.',
+  ],
+  [
+    'priya',
+    2 * DAY + 8 * HOUR,
+    'singing',
+    'My grandmother’s lullaby, as well as I remember it.',
+    'lullaby',
+  ],
+  [
+    'sam',
+    3 * DAY,
+    'coffee',
+    'Be honest: can you taste the blueberry, or are we all just being polite?',
+  ],
+  [
+    'theo',
+    3 * DAY + 6 * HOUR,
+    'bouldering',
+    'First day on real rock. It turns out the holds aren’t colour-coded.',
+    'climbing',
+  ],
+  [
+    'ravi',
+    4 * DAY,
+    'chess',
+    'Lost to a nine-year-old at the library. She offered to show me where I went wrong. Move four.',
+  ],
+  [
+    'mara',
+    4 * DAY + 4 * HOUR,
+    'film-photography',
+    'Eight seconds on a bridge railing, with a dead meter. I’ll take it.',
+    'city',
+  ],
+  [
+    'zoe',
+    5 * DAY,
+    'jazz live-music',
+    'Eleven people in the audience last night and the trio played like it was a thousand. Go to the small gigs.',
+  ],
+  [
+    'jun',
+    5 * DAY + 7 * HOUR,
+    'sci-fi-books',
+    'Looking for science fiction where the food sounds good. Everyone in space seems to live on paste.',
+  ],
+  ['noor', 6 * DAY, 'hiking', 'The map said “gentle ascent”. I would like a word with the map.'],
+  [
+    'leo',
+    7 * DAY,
+    'ramen',
+    'A small theory: the shorter the menu, the better the bowl. Still waiting for a counterexample.',
+  ],
+  [
+    'freya',
+    8 * DAY,
+    'baking hiking',
+    'Carried a whole lemon cake to the summit and made six friends in four minutes.',
+  ],
+  [
+    'elif',
+    9 * DAY,
+    'pottery coffee',
+    'Made my first mug that holds coffee and doesn’t tip over. It only took eleven.',
+  ],
+  [
+    'kofi',
+    11 * DAY,
+    'jazz',
+    'Which one album would you hand to a friend who says they don’t get jazz?',
+  ],
+];
