@@ -1,11 +1,7 @@
 import { getInterestId } from '../../dev/members.js';
 import type { Post, PostInput } from '../../src/modules/posts/schemas.js';
 import type { TestMember } from './members.js';
-
-export interface PostPage {
-  items: Post[];
-  nextCursor: string | null;
-}
+import type { Page } from './threads.js';
 
 /** Sends POST /posts with a valid input, changed by `overrides`, and returns the response. */
 export function submitPost(author: TestMember, overrides: Partial<PostInput> = {}) {
@@ -22,6 +18,22 @@ export async function createPost(author: TestMember, overrides?: Partial<PostInp
 
 /** The ids on the first page of a post list. */
 export async function listPostIds(viewer: TestMember, path = '/feed'): Promise<string[]> {
-  const { body } = await viewer.get<PostPage>(path);
+  const { body } = await viewer.get<Page<Post>>(path);
   return body.items.map((post) => post.id);
+}
+
+/** Follows the cursors of a list to its end. `betweenPages` runs after each page but the last. */
+export async function listPages<Item>(
+  viewer: TestMember,
+  path: string,
+  betweenPages?: () => Promise<unknown>,
+): Promise<Item[][]> {
+  let { body } = await viewer.get<Page<Item>>(path);
+  const pages = [body.items];
+  while (body.nextCursor) {
+    await betweenPages?.();
+    ({ body } = await viewer.get<Page<Item>>(`${path}?cursor=${body.nextCursor}`));
+    pages.push(body.items);
+  }
+  return pages;
 }
