@@ -21,6 +21,7 @@ export async function eraseMedia(context: Context, condition: Expression<SqlBool
         .forUpdate()
         .execute();
       const keys = rows.map((row) => row.key);
+      await context.mediaStore.deleteFiles(keys);
       await transaction.deleteFrom('media').where(isAnyOf('key', keys)).execute();
       return keys.length;
     });
