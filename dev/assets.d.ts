@@ -2,3 +2,18 @@ declare module '*.wasm' {
   const assetId: number;
   export default assetId;
 }
+
+declare module '*.jpg' {
+  const assetId: number;
+  export default assetId;
+}
+
+declare module '*.m4a' {
+  const assetId: number;
+  export default assetId;
+}
+
+declare module '*.mp4' {
+  const assetId: number;
+  export default assetId;
+}

@@ -2,5 +2,7 @@
 export const STORAGE_KEYS = {
   authToken: 'quindi.dev.authToken',
   apiBaseUrl: 'quindi.dev.apiBaseUrl',
+  /** A comma-separated list of photos, camera and microphone. */
+  deniedPermissions: 'quindi.dev.deniedPermissions',
   isPanelHidden: 'quindi.dev.isPanelHidden',
 };

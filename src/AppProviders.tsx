@@ -4,6 +4,7 @@ import type { PropsWithChildren } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { PermissionSheetHost } from './components/media/PermissionSheet';
 import { AccountProvider } from './contexts/AccountContext';
 import { DeviceServicesContext, useDeviceServices } from './contexts/DeviceServicesContext';
 import { ErrorBoundary, ThemeProvider, ToastHost } from './design-system';
@@ -46,7 +47,10 @@ function StartedProviders({ children }: PropsWithChildren) {
     <QueryClientProvider client={queryClient}>
       <AccountProvider>
         <NavigationProvider>
-          <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+          <BottomSheetModalProvider>
+            {children}
+            <PermissionSheetHost />
+          </BottomSheetModalProvider>
         </NavigationProvider>
       </AccountProvider>
       <ToastHost />

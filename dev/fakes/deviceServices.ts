@@ -1,6 +1,7 @@
 import type { DeviceServices } from '../../src/services/device/deviceServices';
 import { fakeAppleSignIn } from './appleSignIn';
 import { createFakePushNotifications } from './pushNotifications';
+import { fakeMediaServices } from './media';
 import { fakeTokenStore } from './tokenStore';
 
 /** The stand-ins for the browser preview and for Jest. */
@@ -10,5 +11,6 @@ export function createFakeDeviceServices(apiBaseUrl: string): DeviceServices {
     getApiBaseUrl: () => apiBaseUrl,
     pushNotifications: createFakePushNotifications(),
     tokenStore: fakeTokenStore,
+    ...fakeMediaServices,
   };
 }

@@ -7,6 +7,7 @@ import { clearAuthSession, onSignOut, restoreAuthSession } from './auth/authSess
 import { getAuthToken } from './auth/authStore';
 import { monitorConnectivity } from './connectivity';
 import type { DeviceServices } from './device/deviceServices';
+import { startLocalMedia } from './media/localMedia';
 import { outbox } from './outbox/outbox';
 import { resyncQueries } from './query/queryClient';
 import {
@@ -31,6 +32,7 @@ export async function startServices(deviceServices: DeviceServices): Promise<() 
   ]);
 
   const subscriptions = [
+    startLocalMedia(deviceServices.mediaFiles),
     onSignOut(realtimeClient.disconnect),
     onSignOut(() => void deletePersistedQueryCache()),
     onSignOut(clearDrafts),

@@ -1,7 +1,13 @@
 import { getApiBaseUrl } from './apiBaseUrl';
 import { appleSignIn } from './appleSignIn';
 import { pushNotifications } from './pushNotifications';
+import { CameraPreview } from './CameraPreview';
+import { mediaFiles } from './mediaFiles';
+import { usePermissionRequests } from './mediaPermissions';
+import { pickMedia } from './mediaPicker';
+import { openSystemSettings } from './systemSettings';
 import { tokenStore } from './tokenStore';
+import { useVoiceRecorder } from './voiceRecorder';
 
 /** The implementations that run on a phone. Each member's interface is in its own file. */
 export const nativeDeviceServices = {
@@ -9,6 +15,12 @@ export const nativeDeviceServices = {
   getApiBaseUrl,
   pushNotifications,
   tokenStore,
+  CameraPreview,
+  mediaFiles,
+  openSystemSettings,
+  pickMedia,
+  usePermissionRequests,
+  useVoiceRecorder,
 };
 
 export type DeviceServices = typeof nativeDeviceServices;
