@@ -1,6 +1,7 @@
 import { usePrefetchQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { FormIntro } from '../../components/FormIntro';
+import { ProfilePhotoControl } from '../../components/media/ProfilePhotoControl';
 import { Button, ConfirmSheet, TextField } from '../../design-system';
 import type { ScreenProps } from '../../navigation/types';
 import { interestCatalogQueryOptions } from '../../services/api/interestCatalog';
@@ -13,6 +14,8 @@ import { updateDraft, useOnboardingDraft } from './onboardingDraft';
 
 export function NameStepScreen({ navigation }: ScreenProps<'OnboardingName'>) {
   const displayName = useOnboardingDraft((draft) => draft.displayName);
+  const photo = useOnboardingDraft((draft) => draft.photo);
+  const [isUploadingPhoto, setIsUploadingPhoto] = useState(false);
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const [isConfirmingExit, setIsConfirmingExit] = useState(false);
   usePrefetchQuery(interestCatalogQueryOptions);
@@ -20,14 +23,14 @@ export function NameStepScreen({ navigation }: ScreenProps<'OnboardingName'>) {
 
   function submit(): void {
     setHasSubmitted(true);
-    if (nameError === null) navigation.navigate('OnboardingAge');
+    if (nameError === null && !isUploadingPhoto) navigation.navigate('OnboardingAge');
   }
 
   return (
     <StepLayout
       step={1}
       onBack={() => setIsConfirmingExit(true)}
-      footer={<Button label="Continue" onPress={submit} />}
+      footer={<Button label="Continue" disabled={isUploadingPhoto} onPress={submit} />}
     >
       <FormIntro title={'What should\nwe call you?'}>
         You start out anonymous. Your name and photo show only when you choose to reveal them.
@@ -44,6 +47,12 @@ export function NameStepScreen({ navigation }: ScreenProps<'OnboardingName'>) {
         autoCapitalize="words"
         autoCorrect={false}
         enterKeyHint="next"
+      />
+      <ProfilePhotoControl
+        name={displayName}
+        photo={photo}
+        onChange={(nextPhoto) => updateDraft({ photo: nextPhoto })}
+        onUploadingChange={setIsUploadingPhoto}
       />
       <ConfirmSheet
         isOpen={isConfirmingExit}

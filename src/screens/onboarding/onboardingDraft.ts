@@ -1,8 +1,10 @@
 import { create } from 'zustand';
+import type { Schemas } from '../../services/api/types';
 import { onSignOut } from '../../services/auth/authSession';
 
 interface OnboardingDraft {
   displayName: string;
+  photo: Schemas['MediaRef'] | null;
   birthYearText: string;
   hasHadBirthday: boolean;
   /** Set when the server, whose year can differ from the phone's, asked for the confirmation. */
@@ -14,6 +16,7 @@ interface OnboardingDraft {
 /** The answers of all three steps, so that going back loses none of them. */
 export const useOnboardingDraft = create<OnboardingDraft>(() => ({
   displayName: '',
+  photo: null,
   birthYearText: '',
   hasHadBirthday: false,
   isBirthdayRequested: false,

@@ -9,6 +9,7 @@ function saveDraft(): Promise<void> {
   const draft = useOnboardingDraft.getState();
   return createProfile({
     displayName: draft.displayName.trim(),
+    photoKey: draft.photo?.key,
     birthYear: Number(draft.birthYearText),
     hasHadBirthday: draft.hasHadBirthday,
     interestIds: draft.interestIds,
