@@ -1,0 +1,31 @@
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import type { Schemas } from '../../src/services/api/types';
+import { renderApp, server } from '.';
+
+export const COMPOSER_LABEL = 'Message Violet Fox';
+
+export function scriptLiveSession(session: Schemas['Session']): void {
+  server.respond('get', '/match-status', { matchRequest: null, liveSessionId: session.id });
+  server.respond('get', '/sessions/{id}', session);
+}
+
+/** Launches the app while `session` is live, and waits until its screen has opened. */
+export async function launchIntoSession(session: Schemas['Session']): Promise<void> {
+  scriptLiveSession(session);
+  await renderApp();
+  await screen.findByRole('button', { name: 'Chat options' });
+}
+
+/** Moves the app's server clock, as any event does. */
+export function setServerTime(serverTime: string): Promise<void> {
+  return server.emit({ type: 'pong', serverTime });
+}
+
+export async function pressButton(name: string | RegExp): Promise<void> {
+  await userEvent.press(await screen.findByRole('button', { name, disabled: false }));
+}
+
+export async function submitMessage(body: string): Promise<void> {
+  fireEvent.changeText(screen.getByLabelText(COMPOSER_LABEL), body);
+  await pressButton('Send');
+}
