@@ -1,9 +1,20 @@
 import type { LinkingOptions } from '@react-navigation/native';
+import { getLinkingURL } from 'expo-linking';
 import type { RootStackParamList } from './types';
+
+let hasOpenedLaunchLink = false;
+
+/** The launch link waits for sign-in, but must not open again for the next account. */
+function takeLaunchLink(): string | null {
+  const url = hasOpenedLaunchLink ? null : getLinkingURL();
+  hasOpenedLaunchLink = true;
+  return url;
+}
 
 /** The `quindi://` links. A linked screen opens above the tabs, so Back stays in the app. */
 export const linking: LinkingOptions<RootStackParamList> = {
   prefixes: ['quindi://'],
+  getInitialURL: takeLaunchLink,
   config: {
     initialRouteName: 'Tabs',
     screens: {
