@@ -1,5 +1,5 @@
-import { randomUUID } from 'node:crypto';
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
+import { v7 as createTimeOrderedId } from 'uuid';
 import { addSeconds } from '../../clock.js';
 import type { Context } from '../../context.js';
 import type { Transaction } from '../../db/database.js';
@@ -25,6 +25,9 @@ const MINIMUM_WAIT_SECONDS = 5;
 
 /** The longest time that the matcher holds the event loop. */
 const SLICE_DURATION_MS = 8;
+
+/** Serializing more pairs than this at once would hold the event loop too long. */
+const WRITE_BATCH_SIZE = 1000;
 
 type Pair = [SearchingRequest, SearchingRequest];
 
@@ -59,19 +62,18 @@ async function lockValidPairs({ clock }: Context, transaction: Transaction, pair
 
 function createSession([first, second]: Pair): NewSession {
   return {
-    id: randomUUID(),
+    // Consecutive ids keep the inserts into three primary keys on few index pages.
+    id: createTimeOrderedId(),
     userIds: [first.userId, second.userId],
     aliases: createAliasPair(),
     commonInterestIds: first.interestIds.filter((id) => second.interestIds.includes(id)),
   };
 }
 
-/** Creates a session for each pair that is still valid, and tells both users. */
-export async function commitPairs(context: Context, transaction: Transaction, pairs: Pair[]) {
-  const validPairs = await lockValidPairs(context, transaction, pairs);
-  if (validPairs.length === 0) return;
+/** Creates a session for each pair, and tells both users. */
+async function storeMatches(context: Context, transaction: Transaction, pairs: Pair[]) {
   const now = context.clock.now();
-  const matches = validPairs.map((pair) => ({ pair, session: createSession(pair) }));
+  const matches = pairs.map((pair) => ({ pair, session: createSession(pair) }));
   const requests = matches.flatMap(({ pair, session }) =>
     pair.map(({ id, userId, createdAt }) => ({
       id,
@@ -99,6 +101,14 @@ export async function commitPairs(context: Context, transaction: Transaction, pa
   );
   for (const { createdAt } of requests) {
     context.metrics.searchWaitSeconds.observe((now.getTime() - createdAt.getTime()) / 1000);
+  }
+}
+
+/** Matches those of `pairs` that are still valid. */
+export async function commitPairs(context: Context, transaction: Transaction, pairs: Pair[]) {
+  const validPairs = await lockValidPairs(context, transaction, pairs);
+  for (let index = 0; index < validPairs.length; index += WRITE_BATCH_SIZE) {
+    await storeMatches(context, transaction, validPairs.slice(index, index + WRITE_BATCH_SIZE));
   }
 }
 
