@@ -76,7 +76,9 @@ test('home and search', async ({ openApp, backend }) => {
   await getButton(page, 'Find a match').click();
   await capture(page, 'introduction');
   await getButton(page, 'Find my match').click();
-  await capture(page, 'searching', 3000);
+  await capture(page, 'searching-first-time');
+  await getButton(page, 'Not now').click();
+  await capture(page, 'searching');
 
   await backend.advanceClock(LIMITS.searchTimeoutSeconds);
   await expect(getButton(page, 'Try again')).toBeVisible();

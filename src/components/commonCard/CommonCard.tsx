@@ -19,7 +19,6 @@ interface CommonCardProps {
   spheresWidth: number;
   /** Slides the spheres together, and then brings in the name and the chips. */
   hasEntrance?: boolean;
-  selectedInterestId?: string;
   onInterestPress?: (interest: Schemas['Interest']) => void;
   /** Rendered between the chips and the answers in common. */
   children?: ReactNode;
@@ -32,7 +31,6 @@ export function CommonCard({
   partnerName = session.partnerAlias,
   spheresWidth,
   hasEntrance = false,
-  selectedInterestId,
   onInterestPress,
   children,
 }: CommonCardProps) {
@@ -75,7 +73,6 @@ export function CommonCard({
                 label={interest.name}
                 category={interest.category}
                 size={isDense ? 'small' : 'regular'}
-                isSelected={(selectedInterestId ?? interest.id) === interest.id}
                 onPress={onInterestPress && (() => onInterestPress(interest))}
               />
             </Entrance>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button, Card, Entrance, radii, Sheet, Skeleton, spacing, Text } from '../../design-system';
 import { useInterestCatalog } from '../../hooks/useInterestCatalog';
 import { sessionQueryOptions } from '../../services/api/sessions';
+import type { Schemas } from '../../services/api/types';
 import { QueryState } from '../QueryState';
 import { CommonCard } from './CommonCard';
 import { VisibilityNote } from './VisibilityNote';
@@ -39,7 +40,7 @@ function CardContent({
   const sessionQuery = useQuery(sessionQueryOptions(sessionId));
   const { data: catalog } = useInterestCatalog();
   const [selectedInterestId, setSelectedInterestId] = useState<string>();
-  const openingLine = catalog?.find(({ id }) => id === selectedInterestId)?.openingLine;
+  const selectedInterest = catalog?.find(({ id }) => id === selectedInterestId);
   const offersOpeningLines = onOpeningLine !== undefined && catalog !== undefined;
 
   function chooseOpeningLine(text: string): void {
@@ -56,20 +57,28 @@ function CardContent({
             caption="Your Common Card with"
             partnerName={partnerName}
             spheresWidth={SPHERES_WIDTH}
-            selectedInterestId={selectedInterestId}
             onInterestPress={offersOpeningLines ? ({ id }) => setSelectedInterestId(id) : undefined}
           >
-            {offersOpeningLines && <OpeningLine text={openingLine} onChoose={chooseOpeningLine} />}
+            {offersOpeningLines && (
+              <OpeningLine interest={selectedInterest} onChoose={chooseOpeningLine} />
+            )}
           </CommonCard>
-          {session.state !== 'revealed' && <VisibilityNote session={session} />}
+          {session.state !== 'revealed' && !selectedInterest && (
+            <VisibilityNote session={session} />
+          )}
         </>
       )}
     </QueryState>
   );
 }
 
-function OpeningLine({ text, onChoose }: { text?: string; onChoose: (text: string) => void }) {
-  if (!text) {
+interface OpeningLineProps {
+  interest: Schemas['CatalogInterest'] | undefined;
+  onChoose: (text: string) => void;
+}
+
+function OpeningLine({ interest, onChoose }: OpeningLineProps) {
+  if (!interest) {
     return (
       <Text variant="caption" color="secondary" align="center">
         Tap an interest for an opening line.
@@ -77,12 +86,21 @@ function OpeningLine({ text, onChoose }: { text?: string; onChoose: (text: strin
     );
   }
   return (
-    <Entrance key={text}>
+    <Entrance key={interest.id}>
       <Card variant="surface" style={styles.openingLine}>
+        <Text
+          variant="caption"
+          color="secondary"
+          align="center"
+        >{`Ask about ${interest.name}`}</Text>
         <Text aria-live="polite" variant="question" align="center">
-          {text}
+          {interest.openingLine}
         </Text>
-        <Button label="Use this line" icon="corner-down-left" onPress={() => onChoose(text)} />
+        <Button
+          label="Use this line"
+          icon="corner-down-left"
+          onPress={() => onChoose(interest.openingLine)}
+        />
       </Card>
     </Entrance>
   );

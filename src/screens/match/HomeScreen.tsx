@@ -134,8 +134,8 @@ export function HomeScreen() {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingTop: spacing.md, paddingHorizontal: spacing.gutter },
-  texts: { gap: spacing.xs, marginTop: spacing.lg },
-  footer: { gap: spacing.sm, marginTop: spacing.xxl },
+  content: { flexGrow: 1, paddingTop: spacing.xs, paddingHorizontal: spacing.gutter },
+  texts: { gap: spacing.xs, marginTop: spacing.md },
+  footer: { gap: spacing.sm, marginTop: spacing.xl },
   cancel: { alignSelf: 'center', minWidth: 160 },
 });

@@ -21,6 +21,7 @@ import {
 } from '../../../test/support/sessionSteps';
 import { navigationRef } from '../../navigation/navigationRef';
 import { updateProfile } from '../../services/api/account';
+import { sessionDrafts } from '../../services/match/sessionDrafts';
 import { useOutboxStore } from '../../services/outbox/outboxStore';
 import { queryClient } from '../../services/query/queryClient';
 
@@ -222,6 +223,17 @@ describe('elsewhere in the app', () => {
     expect(server.getRequests('post', '/sessions/{id}/leave')).toHaveLength(0);
   });
 
+  it('keeps the draft while the user looks around', async () => {
+    await launchIntoSession(buildActiveSession());
+    fireEvent.changeText(screen.getByLabelText(COMPOSER_LABEL), 'Half a thought');
+    await pressButton('Chat options');
+    await pressButton(/^Look around/);
+
+    await pressButton('Back to Violet Fox');
+
+    expect(await screen.findByLabelText(COMPOSER_LABEL)).toHaveDisplayValue('Half a thought');
+  });
+
   it('removes the bar and says so when the session ends', async () => {
     await launchIntoSession(buildActiveSession());
     act(() => navigationRef.goBack());
@@ -261,13 +273,13 @@ describe('privacy', () => {
     expect(getAllWrites()).not.toContain('SECRET');
   });
 
-  it('removes the transcript and unsent messages from memory at the end', async () => {
+  it('removes the transcript, unsent messages and the draft from memory at the end', async () => {
     await launchWithSecrets();
 
     await server.emit({ type: 'session.ended', sessionId });
 
     await screen.findByRole('heading', { name: 'Session ended' });
-    const memory = [queryClient.getQueriesData({}), useOutboxStore.getState()];
+    const memory = [queryClient.getQueriesData({}), useOutboxStore.getState(), [...sessionDrafts]];
     expect(JSON.stringify(memory)).not.toContain('SECRET');
     expect(screen.queryByText(/SECRET/)).toBeNull();
   });

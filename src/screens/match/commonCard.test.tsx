@@ -1,4 +1,4 @@
-import { screen, within } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { renderApp, server } from '../../../test/support';
 import { INTERESTS } from '../../../test/support/factories';
 import {
@@ -87,16 +87,17 @@ it('grows by the ice-breakers answered alike, and by no others', async () => {
   expect(screen.getAllByText('Different?')).toHaveLength(1);
 });
 
-it('puts the opening line of a shared interest into the composer', async () => {
+it('adds the opening line of a shared interest to the text in the composer', async () => {
   const openingLine = 'Which record got you into jazz?';
   const items = [{ ...INTERESTS.jazz, openingLine }];
   server.respond('get', '/interests', { items, nextCursor: null });
   await launchIntoSession(buildActiveSession());
+  fireEvent.changeText(screen.getByLabelText(COMPOSER_LABEL), 'Hi!');
 
   await pressButton('Violet Fox, 2 in common');
   await pressButton('Jazz');
   await pressButton('Use this line');
 
-  expect(screen.getByLabelText(COMPOSER_LABEL)).toHaveDisplayValue(openingLine);
+  expect(screen.getByLabelText(COMPOSER_LABEL)).toHaveDisplayValue(`Hi! ${openingLine}`);
   expect(server.getFrames('message.send')).toHaveLength(0);
 });

@@ -7,6 +7,7 @@ import { outbox } from '../outbox/outbox';
 import { queryClient } from '../query/queryClient';
 import { realtimeClient } from '../realtime/realtimeClient';
 import { applyMatchEvent, removeLiveSession } from './matchStatus';
+import { sessionDrafts } from './sessionDrafts';
 import { applySessionEvent, getEventSessionId, isFinalState } from './sessionState';
 
 /** Keeps the cached match status and sessions current until the result is called. */
@@ -46,6 +47,7 @@ function releaseFinalSession({ type, query }: QueryCacheNotifyEvent): void {
   if (type !== 'updated' || !matchQuery({ queryKey: SESSION_QUERY_KEY }, query)) return;
   const session = query.state.data as Schemas['Session'] | undefined;
   if (!session || !isFinalState(session.state)) return;
+  sessionDrafts.delete(session.id);
   outbox.discardConversation({ sessionId: session.id });
   updateMatchStatus((status) => removeLiveSession(status, session.id));
 }

@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatDayAndTime } from '../../../components/chat/messageText';
 import {
+  Chip,
   ChipGroup,
   IconButton,
   InterestChip,
@@ -15,6 +16,8 @@ import {
   Touchable,
 } from '../../../design-system';
 import type { Schemas } from '../../../services/api/types';
+
+const CHIP_MAX_COUNT = 5;
 
 type RecentSession = Schemas['RecentSession'];
 
@@ -39,6 +42,7 @@ export const RecentChatRow = memo(function RecentChatRow({
   const navigation = useNavigation();
   const { id, threadId, partnerAlias, sharedInterests } = session;
   const tag = getStatusTag(session);
+  const hiddenCount = sharedInterests.length - CHIP_MAX_COUNT;
   const time = formatDayAndTime(session.matchedAt);
   const spokenParts = [partnerAlias, tag?.label, time, ...sharedInterests.map(({ name }) => name)];
 
@@ -64,9 +68,10 @@ export const RecentChatRow = memo(function RecentChatRow({
             {time}
           </Text>
           <ChipGroup style={styles.chips}>
-            {sharedInterests.map(({ name, category }) => (
+            {sharedInterests.slice(0, CHIP_MAX_COUNT).map(({ name, category }) => (
               <InterestChip key={name} label={name} category={category} size="small" />
             ))}
+            {hiddenCount > 0 && <Chip label={`+${hiddenCount}`} size="small" />}
           </ChipGroup>
         </View>
       </Touchable>

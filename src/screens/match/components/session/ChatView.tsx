@@ -5,14 +5,16 @@ import { Composer, type ComposerHandle } from '../../../../components/chat/Compo
 import { MessageList } from '../../../../components/chat/MessageList';
 import { CommonCardSheet } from '../../../../components/commonCard/CommonCardSheet';
 import { useMember } from '../../../../contexts/AccountContext';
-import { Banner, Entrance, spacing, Text } from '../../../../design-system';
+import { Banner, Entrance, spacing } from '../../../../design-system';
 import { LIMITS } from '../../../../services/api/limits.generated';
 import { answerIcebreaker } from '../../../../services/api/sessions';
 import type { Schemas } from '../../../../services/api/types';
+import { sessionDrafts } from '../../../../services/match/sessionDrafts';
 import { outbox } from '../../../../services/outbox/outbox';
 import { useIdentityCheck } from '../../hooks/useIdentityCheck';
 import { useHasPassed } from '../../hooks/useServerTime';
 import { useTimeWarning } from '../../hooks/useTimeWarning';
+import { ChatIntroduction } from './ChatIntroduction';
 import { ConnectionBanner } from './ConnectionBanner';
 import { IdentityWarningSheet } from './IdentityWarningSheet';
 import { RevealPrompt } from './RevealPrompt';
@@ -32,7 +34,16 @@ export function ChatView({
   const composerRef = useRef<ComposerHandle>(null);
   const [isCardOpen, setIsCardOpen] = useState(false);
   const { warning, confirmSend } = useIdentityCheck(displayName);
-  const listHeader = useMemo(() => <AliasNote myAlias={myAlias} />, [myAlias]);
+  const listHeader = useMemo(
+    () => (
+      <ChatIntroduction
+        myAlias={myAlias}
+        partnerAlias={partnerAlias}
+        onOpenCard={() => setIsCardOpen(true)}
+      />
+    ),
+    [myAlias, partnerAlias],
+  );
   const handleAnswer = useCallback(
     ({ icebreakerId }: Schemas['IcebreakerMessage'], answer: boolean) =>
       answerIcebreaker(sessionId, icebreakerId, answer),
@@ -40,7 +51,8 @@ export function ChatView({
   );
 
   function insertOpeningLine(text: string): void {
-    composerRef.current?.setText(text);
+    const draft = sessionDrafts.get(sessionId)?.trim();
+    composerRef.current?.setText(draft ? `${draft} ${text}` : text);
     composerRef.current?.focus();
   }
 
@@ -71,6 +83,8 @@ export function ChatView({
           conversation={conversation}
           placeholder={`Message ${partnerAlias}`}
           maxLength={LIMITS.sessionMessageMaxLength}
+          initialText={sessionDrafts.get(sessionId)}
+          onChangeText={(text) => sessionDrafts.set(sessionId, text)}
           confirmSend={confirmSend}
           onSend={(body) => outbox.enqueue({ conversation, body })}
         />
@@ -85,14 +99,6 @@ export function ChatView({
         <IdentityWarningSheet warning={warning} partnerAlias={partnerAlias} />
       )}
     </ChatLayout>
-  );
-}
-
-function AliasNote({ myAlias }: { myAlias: string }) {
-  return (
-    <Text variant="caption" color="secondary" align="center" style={styles.aliasNote}>
-      {`You’re ${myAlias} here. Names and photos stay hidden unless you both reveal.`}
-    </Text>
   );
 }
 
@@ -112,5 +118,4 @@ const styles = StyleSheet.create({
   // Above the reveal prompt's scrim, so that the menu stays reachable.
   header: { zIndex: 1 },
   banner: { marginHorizontal: spacing.gutter, marginTop: spacing.sm },
-  aliasNote: { paddingHorizontal: spacing.xxxl, paddingVertical: spacing.md },
 });

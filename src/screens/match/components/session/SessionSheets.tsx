@@ -55,7 +55,7 @@ export function SessionSheets({ session, openSheet, onOpenSheet, onClose }: Sess
       label: 'Leave',
       description: 'Ends the chat for both of you',
       icon: 'log-out',
-      pastel: 'yellow',
+      pastel: 'orange',
       onPress: () => onOpenSheet('leave'),
     },
   ];
