@@ -10,6 +10,7 @@ import {
   sendMessage,
   voteOnReveal,
 } from '../../test/e2e/steps/match';
+import { uploadSample } from '../../test/e2e/steps/sampleMedia';
 import { capture } from './capture';
 
 const SHARED_SLUGS = ['film-photography', 'jazz', 'bouldering', 'ramen'];
@@ -29,6 +30,7 @@ async function matchWithPartner(backend: Backend, member: TestUser, slugs = SHAR
   const params = { id: sessionId };
 
   return {
+    user: partner,
     socket,
     start: (user = partner) => user.request('post', '/sessions/{id}/start', { params }),
     leave: () => partner.request('post', '/sessions/{id}/leave', { params }),
@@ -206,6 +208,13 @@ test('a mutual reveal', async ({ openApp, backend }) => {
   const member = await backend.createMember('Mara Okafor', OWN_SLUGS);
   const page = await openApp(member);
   const partner = await startChat(backend, member, page);
+  for (const [user, sampleName] of [
+    [member, 'sunrise'],
+    [partner.user, 'lighthouse'],
+  ] as const) {
+    const photoKey = await uploadSample(user, sampleName);
+    await user.request('patch', '/me/profile', { body: { photoKey } });
+  }
   await advanceToRevealPrompt(backend, [page]);
 
   await voteOnReveal(page, true);
