@@ -22,8 +22,11 @@ const RECORDING_TYPES = {
   voice: { contentType: 'audio/mp4', maxSeconds: LIMITS.voiceMaxSeconds },
 } as const;
 
-/** Remuxing runs on the event loop between reads, so one at a time keeps chat responsive. */
-const limitConcurrency = pLimit(1);
+/**
+ * Remuxing runs on the event loop between reads, so one at a time keeps chat responsive. Each type
+ * has its own queue, so that a voice note never waits for videos.
+ */
+const remuxQueues = { video: pLimit(1), voice: pLimit(1) };
 
 /** Copies the packets into a new MP4 without tags. Its index comes first, for streaming. */
 async function remuxTracks(input: Input, tracks: InputTrack[], outputPath: string): Promise<void> {
@@ -60,7 +63,7 @@ async function convertInput(input: Input, outputPath: string) {
       `file lasts ${Math.round(seconds)} s; the ${type} limit is ${maxSeconds} s.`,
     );
   }
-  await remuxTracks(input, tracks, outputPath);
+  await remuxQueues[type](remuxTracks, input, tracks, outputPath);
   return {
     type,
     contentType,
@@ -71,13 +74,11 @@ async function convertInput(input: Input, outputPath: string) {
 }
 
 /** Writes a video or voice note to `outputPath` without its metadata, and describes it. */
-export function convertRecording(inputPath: string, outputPath: string) {
-  return limitConcurrency(async () => {
-    const input = new Input({ source: new FilePathSource(inputPath), formats: [MP4, QTFF] });
-    try {
-      return await convertInput(input, outputPath);
-    } finally {
-      input.dispose();
-    }
-  }).catch(rethrowDecodingError);
+export async function convertRecording(inputPath: string, outputPath: string) {
+  const input = new Input({ source: new FilePathSource(inputPath), formats: [MP4, QTFF] });
+  try {
+    return await convertInput(input, outputPath).catch(rethrowDecodingError);
+  } finally {
+    input.dispose();
+  }
 }
