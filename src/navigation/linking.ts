@@ -33,6 +33,7 @@ export const linking: LinkingOptions<RootStackParamList> = {
       EditInterests: 'you/interests',
       Settings: 'settings',
       ModerationQueue: 'moderation',
+      ModerationReport: 'moderation/reports/:reportId',
     },
   },
 };

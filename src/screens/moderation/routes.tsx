@@ -1,15 +1,19 @@
-import { PendingScreen } from '../../navigation/PendingScreen';
 import { Stack } from '../../navigation/Stack';
+import { ModerationQueueScreen } from './ModerationQueueScreen';
+import { ReportScreen } from './ReportScreen';
+import { SuspendedScreen } from './SuspendedScreen';
 
 export type ModerationParamList = {
   ModerationQueue: undefined;
+  ModerationReport: { reportId: string };
   Suspended: undefined;
 };
 
 export function renderModerationScreens() {
   return (
     <Stack.Group>
-      <Stack.Screen name="ModerationQueue" component={PendingScreen} />
+      <Stack.Screen name="ModerationQueue" component={ModerationQueueScreen} />
+      <Stack.Screen name="ModerationReport" component={ReportScreen} />
     </Stack.Group>
   );
 }
@@ -17,7 +21,7 @@ export function renderModerationScreens() {
 export function renderSuspendedScreens() {
   return (
     <Stack.Group>
-      <Stack.Screen name="Suspended" component={PendingScreen} />
+      <Stack.Screen name="Suspended" component={SuspendedScreen} />
     </Stack.Group>
   );
 }

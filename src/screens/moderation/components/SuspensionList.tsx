@@ -1,0 +1,103 @@
+import { useMutation } from '@tanstack/react-query';
+import { format } from 'date-fns';
+import { memo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { toAvatarProps } from '../../../components/PersonAvatar';
+import { PagedList } from '../../../components/posts/PagedList';
+import { REPORT_REASONS } from '../../../components/safety/reportReasons';
+import { showErrorToast } from '../../../components/showErrorToast';
+import {
+  Button,
+  ConfirmSheet,
+  EmptyState,
+  PersonRow,
+  PersonRowSkeleton,
+  showToast,
+  spacing,
+  Tag,
+} from '../../../design-system';
+import { useCursorList } from '../../../hooks/useCursorList';
+import { liftSuspension, suspensionListSource } from '../../../services/api/moderation';
+import type { Schemas } from '../../../services/api/types';
+import { getSuspensionReason } from '../moderationText';
+
+type Person = Schemas['Person'];
+
+export function SuspensionList() {
+  const list = useCursorList(suspensionListSource);
+  const [selectedPerson, setSelectedPerson] = useState<Person | null>(null);
+  const lifting = useMutation({
+    mutationFn: (person: Person) => liftSuspension(person.id),
+    onSuccess: (_, { name }) =>
+      showToast({ tone: 'success', message: `${name} can use Quindi again.` }),
+    onError: showErrorToast,
+    onSettled: () => setSelectedPerson(null),
+  });
+
+  return (
+    <>
+      <PagedList
+        list={list}
+        keyExtractor={({ person }) => person.id}
+        renderItem={({ item }) => <SuspensionRow suspension={item} onLift={setSelectedPerson} />}
+        skeleton={
+          <View style={styles.gutter}>
+            <PersonRowSkeleton />
+          </View>
+        }
+        empty={
+          <EmptyState
+            icon="users"
+            title="No one is suspended"
+            message="People you suspend are listed here until their suspension ends."
+          />
+        }
+      />
+      {selectedPerson && (
+        <ConfirmSheet
+          isOpen
+          onClose={() => setSelectedPerson(null)}
+          title="Lift this suspension?"
+          message={`${selectedPerson.name} can use Quindi again right away. Removed content stays removed.`}
+          confirmLabel="Lift suspension"
+          isLoading={lifting.isPending}
+          onConfirm={() => lifting.mutate(selectedPerson)}
+        />
+      )}
+    </>
+  );
+}
+
+const SuspensionRow = memo(function SuspensionRow({
+  suspension: { person, reason, endsAt },
+  onLift,
+}: {
+  suspension: Schemas['SuspendedUser'];
+  onLift: (person: Person) => void;
+}) {
+  return (
+    <View style={styles.gutter}>
+      <PersonRow
+        {...toAvatarProps(person)}
+        nameAccessory={
+          <Tag
+            label={endsAt ? `Until ${format(endsAt, 'd MMM')}` : 'Permanent'}
+            pastel={endsAt ? 'orange' : 'pink'}
+          />
+        }
+        subtitle={REPORT_REASONS[getSuspensionReason(reason)].label}
+        trailing={
+          <Button
+            label="Lift"
+            accessibilityLabel={`Lift the suspension of ${person.name}`}
+            variant="secondary"
+            size="small"
+            onPress={() => onLift(person)}
+          />
+        }
+      />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({ gutter: { paddingHorizontal: spacing.gutter } });
