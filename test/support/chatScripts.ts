@@ -58,7 +58,7 @@ export function navigateToInbox(): void {
 }
 
 export async function sendText(text: string): Promise<void> {
-  fireEvent.changeText(await screen.findByPlaceholderText(/^Message /), text);
+  fireEvent.changeText(await screen.findByLabelText(/^Message /), text);
   fireEvent.press(screen.getByRole('button', { name: 'Send' }));
 }
 

@@ -39,8 +39,13 @@ interface ComposerProps {
   isSendDisabled?: boolean;
   initialText?: string;
   onChangeText?: (text: string) => void;
-  /** Controls between the field and Send, shown while the field is empty. */
-  actions?: ReactNode;
+  /** Allows sending with an empty body. */
+  hasAttachment?: boolean;
+  attachControl?: ReactNode;
+  /** Shown while there is nothing to send. */
+  microphoneControl?: ReactNode;
+  /** Replaces the field and its controls. */
+  recorder?: ReactNode;
   /** Shown above the field, for example the message being answered. */
   accessory?: ReactNode;
 }
@@ -57,7 +62,10 @@ export function Composer({
   isSendDisabled = false,
   initialText = '',
   onChangeText,
-  actions,
+  hasAttachment = false,
+  attachControl,
+  microphoneControl,
+  recorder,
   accessory,
 }: ComposerProps) {
   const styles = useStyles();
@@ -68,6 +76,7 @@ export function Composer({
   const signalTyping = useTypingSignal(conversation);
   const length = countCharacters(text);
   const remainingCount = maxLength - length;
+  const isEmpty = length === 0 && !hasAttachment;
 
   function replaceText(nextText: string): void {
     setText(nextText);
@@ -97,36 +106,48 @@ export function Composer({
   return (
     <FloatingBar style={styles.bar}>
       {accessory}
-      <View style={styles.row}>
-        <TextInput
-          ref={inputRef}
-          multiline
-          aria-label={placeholder}
-          placeholder={placeholder}
-          placeholderTextColor={colors.secondary}
-          selectionColor={colors.accent}
-          keyboardAppearance={scheme}
-          maxFontSizeMultiplier={maxFontScale.default}
-          value={text}
-          onChangeText={(nextText) => {
-            replaceText(nextText);
-            if (nextText !== '') signalTyping();
-          }}
-          style={styles.input}
-        />
-        {text === '' && actions}
-        <View style={styles.sendColumn}>
-          {remainingCount <= COUNTER_THRESHOLD && <LengthCounter remainingCount={remainingCount} />}
-          <IconButton
-            icon="arrow-up"
-            variant="primary"
-            accessibilityLabel="Send"
-            disabled={isSendDisabled || length === 0 || remainingCount < 0}
-            onPress={() => void sendText()}
-            style={styles.send}
-          />
+      {recorder ?? (
+        <View style={styles.row}>
+          <View style={styles.field}>
+            {/* The input's own placeholder would wrap a long name onto a second line. */}
+            {text === '' && (
+              <Text aria-hidden color="secondary" numberOfLines={1} style={styles.placeholder}>
+                {placeholder}
+              </Text>
+            )}
+            <TextInput
+              ref={inputRef}
+              multiline
+              aria-label={placeholder}
+
+              selectionColor={colors.accent}
+              keyboardAppearance={scheme}
+              maxFontSizeMultiplier={maxFontScale.default}
+              value={text}
+              onChangeText={(nextText) => {
+                replaceText(nextText);
+                if (nextText !== '') signalTyping();
+              }}
+              style={styles.input}
+            />
+          </View>
+          {attachControl}
+          {isEmpty && microphoneControl}
+          <View style={styles.sendColumn}>
+            {remainingCount <= COUNTER_THRESHOLD && (
+              <LengthCounter remainingCount={remainingCount} />
+            )}
+            <IconButton
+              icon="arrow-up"
+              variant="primary"
+              accessibilityLabel="Send"
+              disabled={isSendDisabled || isEmpty || remainingCount < 0}
+              onPress={() => void sendText()}
+              style={styles.send}
+            />
+          </View>
         </View>
-      </View>
+      )}
     </FloatingBar>
   );
 }
@@ -150,10 +171,11 @@ function LengthCounter({ remainingCount }: { remainingCount: number }) {
 const useStyles = createStyles(({ colors, sizes, spacing, typography }) => ({
   bar: { flexDirection: 'column', alignItems: 'stretch', padding: 6 },
   row: { flexDirection: 'row', alignItems: 'flex-end' },
+  field: { flex: 1, justifyContent: 'center' },
+  placeholder: { position: 'absolute', left: spacing.sm, right: 0, pointerEvents: 'none' },
   input: {
     ...typography.body,
-    flex: 1,
-    minWidth: 0,
+
     minHeight: sizes.touchTarget,
     maxHeight: INPUT_MAX_HEIGHT,
     paddingHorizontal: spacing.sm,

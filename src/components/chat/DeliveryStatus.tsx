@@ -51,7 +51,7 @@ export function FailedStatus({
   );
 }
 
-export function StatusAction({ label, onPress }: { label: string; onPress: () => void }) {
+function StatusAction({ label, onPress }: { label: string; onPress: () => void }) {
   return (
     <Touchable accessibilityLabel={label} onPress={onPress} style={styles.action}>
       <Text variant="captionStrong" color="accent" align="right">

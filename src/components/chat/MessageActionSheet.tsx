@@ -6,7 +6,7 @@ import type { ChatOptions } from './ChatContext';
 import { type BubbleSource, getSender, isStoredMessage } from './chatRows';
 import { openLink, splitLinks } from './links';
 import { MessageQuote } from './MessageQuote';
-import { formatDayAndTime, summarizeMessage, toReplyPreview } from './messageText';
+import { formatDayAndTime, summarizeContent } from './messageText';
 import { maskOffensiveWords } from './offensiveWords';
 import { ReactionPicker } from './Reactions';
 
@@ -69,9 +69,7 @@ function listActions({ source, chat, getMessageActions }: MessageActionSheetProp
 export function MessageActionSheet(props: MessageActionSheetProps) {
   const { source, chat, onReact, onClose } = props;
   const isOwn = getSender(source) === 'me';
-  const summary = isStoredMessage(source)
-    ? summarizeMessage(toReplyPreview(source))
-    : (source.body ?? '');
+  const summary = summarizeContent(source);
   return (
     <ActionSheet isOpen onClose={onClose} actions={listActions(props)}>
       <MessageQuote

@@ -1,6 +1,8 @@
 import { differenceInCalendarDays, format, isSameYear } from 'date-fns';
 import type { Schemas } from '../../services/api/types';
 import { getServerNow } from '../../services/realtime/serverClock';
+import { formatDuration } from '../../utils/formatDuration';
+import type { BubbleSource } from './chatRows';
 
 const WEEK_DAY_COUNT = 7;
 const MEDIA_LABELS = { photo: 'Photo', video: 'Video', voice: 'Voice note' } as const;
@@ -29,6 +31,17 @@ type MessageSummary = Pick<Schemas['ReplyPreview'], 'body' | 'mediaType' | 'isUn
 export function summarizeMessage({ body, mediaType, isUnsent }: MessageSummary): string {
   if (isUnsent) return 'Message unsent';
   return body ?? (mediaType ? MEDIA_LABELS[mediaType] : '');
+}
+
+/** Like `summarizeMessage`, for a whole message or an outbox entry. */
+export function summarizeContent({ body, media }: BubbleSource): string {
+  if (body === null && media?.durationSec)
+    return `${MEDIA_LABELS[media.type]} · ${formatDuration(media.durationSec)}`;
+  return summarizeMessage({
+    body,
+    mediaType: media?.type ?? null,
+    isUnsent: body === null && media === null,
+  });
 }
 
 export function toReplyPreview(message: Schemas['TextMessage']): Schemas['ReplyPreview'] {

@@ -3,13 +3,13 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import type { Schemas } from '../../services/api/types';
 import type { ChatOptions } from './ChatContext';
-import { summarizeMessage, toReplyPreview } from './messageText';
+import { summarizeContent } from './messageText';
 import { maskOffensiveWords } from './offensiveWords';
 
 function getAnnouncement(message: Schemas['Message'], chat: ChatOptions): string | null {
   if (message.kind === 'icebreaker') return `Ice-breaker: ${message.question}`;
   if (message.kind !== 'text' || message.sender === 'me') return null;
-  const summary = summarizeMessage(toReplyPreview(message));
+  const summary = summarizeContent(message);
   return `${chat.partnerName}: ${chat.masksOffensiveWords ? maskOffensiveWords(summary) : summary}`;
 }
 

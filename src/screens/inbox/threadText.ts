@@ -5,7 +5,7 @@ import {
   format,
   isSameYear,
 } from 'date-fns';
-import { summarizeMessage, toReplyPreview } from '../../components/chat/messageText';
+import { summarizeContent } from '../../components/chat/messageText';
 import { maskOffensiveWords } from '../../components/chat/offensiveWords';
 import type { Schemas } from '../../services/api/types';
 import { getServerNow } from '../../services/realtime/serverClock';
@@ -36,7 +36,7 @@ export function getMessagePreview(message: Schemas['Message'] | null, masksWords
   if (message === null) return 'No messages';
   if (message.kind === 'reveal') return 'You both said yes. Say hello!';
   if (message.kind === 'icebreaker') return message.question;
-  const summary = summarizeMessage(toReplyPreview(message)).replace(/\s+/g, ' ');
+  const summary = summarizeContent(message).replace(/\s+/g, ' ');
   if (message.sender === 'me') return `You: ${summary}`;
   return masksWords ? maskOffensiveWords(summary) : summary;
 }

@@ -13,6 +13,7 @@ import {
   useOutboxStore,
 } from './outboxStore';
 import { transmitEntry } from './transmitEntry';
+import { uploadEntryMedia } from './uploadEntryMedia';
 
 export const MAX_ATTEMPT_COUNT = 4;
 export const INITIAL_RETRY_DELAY_MS = 500;
@@ -26,8 +27,8 @@ const TRANSIENT_ERROR_CODES: readonly ApiErrorCode[] = [
   'service_unavailable',
 ];
 
-export type OutgoingMessage = Pick<OutboxEntry, 'conversation'> &
-  Partial<Pick<OutboxEntry, 'body' | 'replyTo'>>;
+type OutgoingMessage = Pick<OutboxEntry, 'conversation'> &
+  Partial<Pick<OutboxEntry, 'body' | 'media' | 'replyTo'>>;
 
 interface Delivery {
   clientMessageId: string;
@@ -72,9 +73,12 @@ async function attemptDelivery(delivery: Delivery, attemptNumber: number): Promi
   const entry = findEntry(clientMessageId);
   if (!entry) return;
   try {
-    await transmitEntry(entry, controller.signal);
+    const needsUpload = entry.media !== null && entry.mediaKey === null;
+    const readyEntry = needsUpload ? await uploadEntryMedia(entry, controller.signal) : entry;
+    await transmitEntry(readyEntry, controller.signal);
   } catch (error) {
     if (controller.signal.aborted) return;
+    // Any other error comes from reading the attachment's file.
     const errorCode = error instanceof ApiError ? error.code : 'invalid_attachment';
     if (TRANSIENT_ERROR_CODES.includes(errorCode) && attemptNumber < MAX_ATTEMPT_COUNT) {
       delivery.retryTimer = setTimeout(
@@ -101,14 +105,22 @@ function queueEntry(entry: Omit<OutboxEntry, 'sentAt' | 'delivery'>): void {
   appendEntry({ ...entry, sentAt, delivery: { status: 'sending' } });
 }
 
-function enqueue({ conversation, body = null, replyTo = null }: OutgoingMessage): void {
-  queueEntry({ clientMessageId: randomUUID(), conversation, body, replyTo });
+function enqueue({
+  conversation,
+  body = null,
+  media = null,
+  replyTo = null,
+}: OutgoingMessage): void {
+  queueEntry({ clientMessageId: randomUUID(), conversation, body, media, mediaKey: null, replyTo });
 }
 
 /** Queues a failed entry again, after the entries that are waiting. */
 function retry(clientMessageId: string): void {
   const entry = findEntry(clientMessageId);
-  if (entry?.delivery.status === 'failed') queueEntry(entry);
+  if (entry?.delivery.status !== 'failed') return;
+  // The server sweeps an upload that no message has claimed.
+  const isUploadLost = entry.delivery.errorCode === 'invalid_attachment';
+  queueEntry(isUploadLost ? { ...entry, mediaKey: null } : entry);
 }
 
 function discard(clientMessageId: string): void {

@@ -3,6 +3,7 @@ import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import type { ApiErrorCode } from '../api/ApiError';
 import type { Schemas } from '../api/types';
+import { deleteLocalMedia, type LocalMedia } from '../media/localMedia';
 import type { Conversation } from '../messages/conversation';
 
 export type DeliveryState =
@@ -12,6 +13,9 @@ export interface OutboxEntry {
   clientMessageId: string;
   conversation: Conversation;
   body: string | null;
+  media: LocalMedia | null;
+  /** Set once `media` is uploaded. */
+  mediaKey: string | null;
   replyTo: Schemas['ReplyPreview'] | null;
   /** Server time at which the entry was queued. */
   sentAt: string;
@@ -58,8 +62,9 @@ export function updateEntry(clientMessageId: string, changes: Partial<OutboxEntr
   }));
 }
 
+/** Also deletes the files of the removed entries. */
 export function removeEntries(isRemoved: (entry: OutboxEntry) => boolean): void {
-  useOutboxStore.setState(({ entries }) => ({
-    entries: entries.filter((entry) => !isRemoved(entry)),
-  }));
+  const { entries } = useOutboxStore.getState();
+  useOutboxStore.setState({ entries: entries.filter((entry) => !isRemoved(entry)) });
+  deleteLocalMedia(entries.filter(isRemoved).flatMap((entry) => entry.media ?? []));
 }

@@ -5,10 +5,16 @@ import type { OutboxEntry } from './outboxStore';
 
 export const ACK_TIMEOUT_MS = 8_000;
 
-function toFrame({ clientMessageId, conversation, body, replyTo }: OutboxEntry): ClientFrame {
+function toFrame({
+  clientMessageId,
+  conversation,
+  body,
+  mediaKey,
+  replyTo,
+}: OutboxEntry): ClientFrame {
   const fields = { type: 'message.send', clientMessageId } as const;
   return 'threadId' in conversation
-    ? { ...fields, ...conversation, body, replyToId: replyTo?.id }
+    ? { ...fields, ...conversation, body, mediaKey, replyToId: replyTo?.id }
     : { ...fields, ...conversation, body: body ?? '' };
 }
 

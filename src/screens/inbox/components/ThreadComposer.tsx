@@ -1,18 +1,20 @@
-import type { Ref } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type Ref, useState } from 'react';
 import { Composer, type ComposerHandle } from '../../../components/chat/Composer';
-import { MessageQuote } from '../../../components/chat/MessageQuote';
-import { summarizeMessage } from '../../../components/chat/messageText';
-import { showErrorToast } from '../../../components/showErrorToast';
-import { IconButton, sizes, spacing } from '../../../design-system';
+import { MediaSourceSheet } from '../../../components/media/MediaSourceSheet';
+import { VoiceRecorder } from '../../../components/media/VoiceRecorder';
+import { IconButton } from '../../../design-system';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { LIMITS } from '../../../services/api/limits.generated';
-import { ensureThread } from '../../../services/api/threads';
 import type { Schemas } from '../../../services/api/types';
-import { outbox, type OutgoingMessage } from '../../../services/outbox/outbox';
+import type { LocalMedia } from '../../../services/media/localMedia';
 import { getDraft, saveDraft } from '../../../services/threads/draftStore';
+import { usePickedPhotos } from '../hooks/usePickedPhotos';
 import type { ThreadSubject } from '../hooks/useThreadSubject';
+import { createThreadSender } from '../threadSender';
 import { getShortName } from '../threadText';
+import { PickedPhotos, ReplyBar } from './ComposerAttachments';
+
+const MAX_PHOTO_COUNT = 4;
 
 interface ThreadComposerProps {
   ref: Ref<ComposerHandle>;
@@ -22,6 +24,7 @@ interface ThreadComposerProps {
   onSent: () => void;
 }
 
+/** The composer with a thread's draft, reply, photos and voice notes. */
 export function ThreadComposer({
   ref,
   subject,
@@ -32,63 +35,73 @@ export function ThreadComposer({
   const { thread, partner } = subject;
   const partnerName = getShortName(partner);
   const isOnline = useIsOnline();
+  const [mode, setMode] = useState<'typing' | 'picking' | 'recording'>('typing');
+  const { photos, addPhotos, removePhoto, takePhotos } = usePickedPhotos();
+  const { sendMessage, prepareThread } = createThreadSender(subject);
+  const hasPhotos = photos.length > 0;
 
-  /** Resolves to false when the thread cannot be created, so that what was composed is kept. */
-  function prepareThread(): Promise<boolean> {
-    return ensureThread(partner.id).then(
-      () => true,
-      (error: unknown) => {
-        showErrorToast(error);
-        return false;
-      },
-    );
-  }
-
-  async function sendMessages(contents: Omit<OutgoingMessage, 'conversation'>[]): Promise<void> {
-    const conversation = { threadId: thread?.id ?? (await ensureThread(partner.id)) };
-    contents.forEach((content, index) =>
-      outbox.enqueue({ ...content, conversation, replyTo: index === 0 ? replyTo : null }),
-    );
+  function submitMessage(body: string, media: LocalMedia[]): void {
+    void sendMessage({ body, media, replyTo });
+    setMode('typing');
     onSent();
   }
 
   return (
-    <Composer
-      ref={ref}
-      conversation={thread && { threadId: thread.id }}
-      placeholder={`Message ${partnerName}`}
-      maxLength={LIMITS.directMessageMaxLength}
-      initialText={getDraft(partner.id)}
-      onChangeText={(text) => saveDraft(partner.id, text)}
-      isSendDisabled={!isOnline}
-      confirmSend={thread ? undefined : prepareThread}
-      onSend={(body) => void sendMessages([{ body }]).catch(showErrorToast)}
-      accessory={
-        replyTo && (
-          <View style={styles.reply}>
-            <MessageQuote
-              title={`Replying to ${replyTo.sender === 'me' ? 'yourself' : partnerName}`}
-              text={summarizeMessage(replyTo)}
+    <>
+      <Composer
+        ref={ref}
+        conversation={thread && { threadId: thread.id }}
+        placeholder={hasPhotos ? 'Add a caption' : `Message ${partnerName}`}
+        maxLength={LIMITS.directMessageMaxLength}
+        initialText={getDraft(partner.id)}
+        onChangeText={(text) => saveDraft(partner.id, text)}
+        isSendDisabled={!isOnline}
+        hasAttachment={hasPhotos}
+        confirmSend={prepareThread}
+        onSend={(body) => submitMessage(body, takePhotos())}
+        accessory={
+          <>
+            {replyTo && (
+              <ReplyBar replyTo={replyTo} partnerName={partnerName} onCancel={onCancelReply} />
+            )}
+            {hasPhotos && <PickedPhotos photos={photos} onRemove={removePhoto} />}
+          </>
+        }
+        attachControl={
+          <IconButton
+            icon="plus"
+            color="secondary"
+            accessibilityLabel="Add photos"
+            disabled={!isOnline || photos.length >= MAX_PHOTO_COUNT}
+            onPress={() => setMode('picking')}
+          />
+        }
+        microphoneControl={
+          <IconButton
+            icon="mic"
+            color="secondary"
+            accessibilityLabel="Record a voice note"
+            disabled={!isOnline}
+            onPress={() => setMode('recording')}
+          />
+        }
+        recorder={
+          mode === 'recording' ? (
+            <VoiceRecorder
+              confirmLabel="Send voice note"
+              onConfirm={(voiceNote) => submitMessage('', [voiceNote])}
+              onClose={() => setMode('typing')}
             />
-            <IconButton
-              icon="x"
-              iconSize={sizes.icon}
-              color="secondary"
-              accessibilityLabel="Cancel reply"
-              onPress={onCancelReply}
-            />
-          </View>
-        )
-      }
-    />
+          ) : undefined
+        }
+      />
+      <MediaSourceSheet
+        request={
+          mode === 'picking' ? { type: 'photo', maxCount: MAX_PHOTO_COUNT - photos.length } : null
+        }
+        onClose={() => setMode('typing')}
+        onPicked={addPhotos}
+      />
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  reply: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    paddingLeft: spacing.sm,
-  },
-});

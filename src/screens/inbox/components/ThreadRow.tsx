@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { View } from 'react-native';
+import { summarizeContent } from '../../../components/chat/messageText';
 import { toAvatarProps } from '../../../components/PersonAvatar';
 import { Badge, createStyles, haptics, Icon, PersonRow, Tag, Text } from '../../../design-system';
 import type { Schemas } from '../../../services/api/types';
@@ -35,7 +36,7 @@ function usePreview(thread: Thread) {
         getConversationId(conversation) === thread.id && delivery.status !== 'sent',
     ),
   );
-  const entryText = entry?.body ?? 'Attachment';
+  const entryText = entry ? summarizeContent(entry) : '';
   if (entry?.delivery.status === 'failed')
     return { prefix: 'Not sent: ', color: 'danger', text: entryText } as const;
   if (entry) return { prefix: 'Sending: ', color: 'secondary', text: entryText } as const;
