@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { QueryState } from '../../components/QueryState';
 import { Button, Orb, Screen } from '../../design-system';
 import { accountQueryOptions } from '../../services/api/account';
@@ -17,14 +17,19 @@ export function AccountLoadingScreen() {
   );
   return (
     <Screen background="gradient">
-      <QueryState query={query} skeleton={orb}>
-        {orb}
-      </QueryState>
-      {query.isError && <Button label="Sign out" variant="ghost" onPress={() => void signOut()} />}
+      <ScrollView contentContainerStyle={styles.content}>
+        <QueryState query={query} skeleton={orb}>
+          {orb}
+        </QueryState>
+        {query.isError && (
+          <Button label="Sign out" variant="ghost" onPress={() => void signOut()} />
+        )}
+      </ScrollView>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
   centered: { flex: 1, alignItems: 'center', justifyContent: 'center' },
 });

@@ -1,10 +1,11 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { LegalLink } from '../../components/LegalLink';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import {
   Button,
   Card,
+  Divider,
   Entrance,
   Orb,
   Screen,
@@ -76,8 +77,9 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
               isLoading={form.isSending}
               disabled={!isOnline}
             />
+            {Platform.OS === 'ios' && <Divider label="or" />}
+            <AppleSignInButton disabled={!isOnline} />
           </Card>
-          <AppleSignInButton disabled={!isOnline} />
         </Entrance>
 
         <View style={styles.legal}>

@@ -22,7 +22,7 @@ export function InterestsStepScreen({ navigation }: ScreenProps<'OnboardingInter
         />
       }
     >
-      <FormIntro title={'What could you\ntalk about for hours?'}>
+      <FormIntro title="What could you talk about for hours?">
         Pick {LIMITS.interestMinCount} to {LIMITS.interestMaxCount}. We match you on these.
       </FormIntro>
       <InterestPicker

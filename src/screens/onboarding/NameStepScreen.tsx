@@ -1,5 +1,6 @@
 import { usePrefetchQuery } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
+import type { TextInput } from 'react-native';
 import { FormIntro } from '../../components/FormIntro';
 import { ProfilePhotoControl } from '../../components/media/ProfilePhotoControl';
 import { Button, ConfirmSheet, TextField } from '../../design-system';
@@ -18,12 +19,15 @@ export function NameStepScreen({ navigation }: ScreenProps<'OnboardingName'>) {
   const [isUploadingPhoto, setIsUploadingPhoto] = useState(false);
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const [isConfirmingExit, setIsConfirmingExit] = useState(false);
+  const nameInputRef = useRef<TextInput>(null);
   usePrefetchQuery(interestCatalogQueryOptions);
   const nameError = getDisplayNameError(displayName);
 
   function submit(): void {
     setHasSubmitted(true);
-    if (nameError === null && !isUploadingPhoto) navigation.navigate('OnboardingAge');
+    // Focusing scrolls the field and its error into view.
+    if (nameError !== null) nameInputRef.current?.focus();
+    else if (!isUploadingPhoto) navigation.navigate('OnboardingAge');
   }
 
   return (
@@ -36,6 +40,7 @@ export function NameStepScreen({ navigation }: ScreenProps<'OnboardingName'>) {
         You start out anonymous. Your name and photo show only when you choose to reveal them.
       </FormIntro>
       <TextField
+        ref={nameInputRef}
         label="Your name"
         placeholder="First name or nickname"
         value={displayName}
