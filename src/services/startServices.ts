@@ -9,6 +9,7 @@ import { monitorConnectivity } from './connectivity';
 import type { DeviceServices } from './device/deviceServices';
 import { startLocalMedia } from './media/localMedia';
 import { outbox } from './outbox/outbox';
+import { clearPostDraft, usePostDraftStore } from './posts/postDraftStore';
 import { resyncQueries } from './query/queryClient';
 import {
   deletePersistedQueryCache,
@@ -29,6 +30,7 @@ export async function startServices(deviceServices: DeviceServices): Promise<() 
     restoreQueryCache(),
     useAppearanceStore.persist.rehydrate(),
     useDraftStore.persist.rehydrate(),
+    usePostDraftStore.persist.rehydrate(),
   ]);
 
   const subscriptions = [
@@ -36,6 +38,7 @@ export async function startServices(deviceServices: DeviceServices): Promise<() 
     onSignOut(realtimeClient.disconnect),
     onSignOut(() => void deletePersistedQueryCache()),
     onSignOut(clearDrafts),
+    onSignOut(clearPostDraft),
     await outbox.start(),
     // Offline this can fail. The next signed-out launch repeats it.
     onSignOut(() => void deviceServices.pushNotifications.unregister().catch(console.warn)),

@@ -1,16 +1,19 @@
-import { PendingScreen } from '../../navigation/PendingScreen';
 import { Stack } from '../../navigation/Stack';
+import { ComposePostScreen } from './ComposePostScreen';
+import { PostInterestsScreen } from './PostInterestsScreen';
+
+export { FeedScreen as FeedTabScreen } from './FeedScreen';
 
 export type FeedParamList = {
   ComposePost: { interestId?: string } | undefined;
+  PostInterests: undefined;
 };
-
-export const FeedTabScreen = PendingScreen;
 
 export function renderFeedScreens() {
   return (
     <Stack.Group>
-      <Stack.Screen name="ComposePost" component={PendingScreen} />
+      <Stack.Screen name="ComposePost" component={ComposePostScreen} />
+      <Stack.Screen name="PostInterests" component={PostInterestsScreen} />
     </Stack.Group>
   );
 }

@@ -1,0 +1,19 @@
+import { minutesToMilliseconds } from 'date-fns';
+import { useSyncExternalStore } from 'react';
+import { Text } from '../../design-system';
+import { formatRelativeTime } from '../../utils/formatRelativeTime';
+
+function subscribeToMinutes(listener: () => void): () => void {
+  const timer = setInterval(listener, minutesToMilliseconds(1));
+  return () => clearInterval(timer);
+}
+
+/** The age of a post. It keeps itself current, because its memoized row does not render again. */
+export function PostAge({ createdAt }: { createdAt: string }) {
+  const ageText = useSyncExternalStore(subscribeToMinutes, () => formatRelativeTime(createdAt));
+  return (
+    <Text variant="caption" color="secondary">
+      {ageText}
+    </Text>
+  );
+}
