@@ -45,6 +45,8 @@ async function remuxTracks(input: Input, tracks: InputTrack[], outputPath: strin
     await conversion.cancel();
     throw createUnsupportedMediaError();
   }
+  // Track titles are copied whatever `tags` says.
+  for (const track of conversion.output.tracks) delete track.metadata.name;
   await conversion.execute();
 }
 
