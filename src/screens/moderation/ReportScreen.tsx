@@ -76,7 +76,7 @@ function ReportContent({ report, onOpenReport }: ReportContentProps) {
       <PersonRow
         {...toAvatarProps(report.reportedPerson)}
         nameAccessory={report.isSuspended && <Tag label="Suspended" pastel="pink" />}
-        subtitle={`Reported ${formatDayAndTime(report.createdAt)}`}
+        subtitle={`Reported · ${formatDayAndTime(report.createdAt)}`}
       />
       <Card variant="surface" style={styles.reasonCard}>
         <View style={styles.reason}>

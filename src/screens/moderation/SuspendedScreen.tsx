@@ -59,7 +59,9 @@ export function SuspendedScreen() {
             subtitle="Write to us if you think this is a mistake"
             onPress={() => composeEmail(contact)}
           />
-          <LegalLink label="Read the community rules" document="rules" />
+          <View style={styles.link}>
+            <LegalLink label="Read the community rules" document="rules" />
+          </View>
           <Button label="Sign out" onPress={() => void signOut()} />
           <Button
             label="Delete account"
@@ -75,5 +77,6 @@ export function SuspendedScreen() {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
+  link: { flexDirection: 'row', justifyContent: 'center' },
   group: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
 });

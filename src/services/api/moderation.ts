@@ -1,5 +1,5 @@
 import { queryOptions } from '@tanstack/react-query';
-import type { CursorListSource } from '../query/cursorList';
+import { type CursorListData, type CursorListSource, updateListItems } from '../query/cursorList';
 import { queryClient } from '../query/queryClient';
 import { request } from './client';
 import type { Schemas } from './types';
@@ -30,22 +30,27 @@ export function reportQueryOptions(id: string) {
 }
 
 /** Refetches after a failure too, which can mean that another moderator acted first. */
-async function refreshAfter(change: Promise<unknown>): Promise<void> {
+function refreshQueries(): void {
+  void queryClient.invalidateQueries();
+}
+
+export async function resolveReport(id: string, action: Schemas['ReportAction']): Promise<void> {
   try {
-    await change;
+    await request('post', '/moderation/reports/{id}/resolution', {
+      params: { id },
+      body: { action },
+    });
+    queryClient.setQueryData<CursorListData<Schemas['QueuedReport']>>(
+      reportQueueSource.queryKey,
+      (data) => updateListItems(data, (reports) => reports.filter((report) => report.id !== id)),
+    );
   } finally {
-    void queryClient.invalidateQueries();
+    refreshQueries();
   }
 }
 
-export function resolveReport(id: string, action: Schemas['ReportAction']): Promise<void> {
-  return refreshAfter(
-    request('post', '/moderation/reports/{id}/resolution', { params: { id }, body: { action } }),
-  );
-}
-
 export function liftSuspension(userId: string): Promise<void> {
-  return refreshAfter(
-    request('delete', '/moderation/suspensions/{id}', { params: { id: userId } }),
+  return request('delete', '/moderation/suspensions/{id}', { params: { id: userId } }).finally(
+    refreshQueries,
   );
 }
