@@ -25,14 +25,9 @@ export function PushPermissionCard({ surface, style }: PushPermissionCardProps) 
     <Card variant="surface" style={[styles.card, style]}>
       <View style={styles.row}>
         <IconTile icon="bell" pastel="blue" />
-        <View style={styles.text}>
-          <Text variant="label" role="heading">
-            Don’t miss a thing
-          </Text>
-          <Text variant="bodySmall" color="secondary">
-            {DESCRIPTIONS[surface]}
-          </Text>
-        </View>
+        <Text variant="bodySmall" style={styles.text}>
+          {DESCRIPTIONS[surface]}
+        </Text>
       </View>
       <View style={styles.actions}>
         <Button label="Not now" variant="ghost" size="small" onPress={dismiss} />
@@ -48,8 +43,8 @@ export function PushPermissionCard({ surface, style }: PushPermissionCardProps) 
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  card: { gap: spacing.md },
-  row: { flexDirection: 'row', gap: spacing.md },
-  text: { flex: 1, gap: spacing.xxs },
+  card: { gap: spacing.sm, padding: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  text: { flex: 1 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: spacing.sm },
 }));
