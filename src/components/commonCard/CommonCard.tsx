@@ -1,4 +1,3 @@
-import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ChipGroup, Entrance, InterestChip, spacing, SpherePair, Text } from '../../design-system';
 import type { Schemas } from '../../services/api/types';
@@ -7,8 +6,6 @@ import { countThingsInCommon, getAgreements } from './cardContent';
 
 const TITLE_DELAY_MS = 350;
 const CHIPS_DELAY_MS = 650;
-/** Above this count, chips that are not pressable use the small size. */
-const REGULAR_CHIP_MAX_COUNT = 8;
 
 interface CommonCardProps {
   session: Schemas['Session'];
@@ -19,9 +16,10 @@ interface CommonCardProps {
   spheresWidth: number;
   /** Slides the spheres together, and then brings in the name and the chips. */
   hasEntrance?: boolean;
+  /** Uses small chips. */
+  isDense?: boolean;
+  /** Offers an opening line for the interest. Without it the chips are not pressable. */
   onInterestPress?: (interest: Schemas['Interest']) => void;
-  /** Rendered between the chips and the answers in common. */
-  children?: ReactNode;
 }
 
 /** Everything that the two participants of a session have in common. */
@@ -31,12 +29,11 @@ export function CommonCard({
   partnerName = session.partnerAlias,
   spheresWidth,
   hasEntrance = false,
+  isDense = false,
   onInterestPress,
-  children,
 }: CommonCardProps) {
   const { sharedInterests } = session;
   const commonCount = countThingsInCommon(session);
-  const isDense = !onInterestPress && sharedInterests.length > REGULAR_CHIP_MAX_COUNT;
 
   return (
     <View style={styles.card}>
@@ -79,7 +76,11 @@ export function CommonCard({
           ))}
         </ChipGroup>
       </View>
-      {children}
+      {onInterestPress && (
+        <Text variant="caption" color="secondary" align="center">
+          Tap an interest for an opening line.
+        </Text>
+      )}
       <AgreementList agreements={getAgreements(session.messages)} />
     </View>
   );

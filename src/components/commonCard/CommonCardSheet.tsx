@@ -1,12 +1,13 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Button, Card, Entrance, radii, Sheet, Skeleton, spacing, Text } from '../../design-system';
+import { StyleSheet } from 'react-native';
+import { Button, Entrance, InterestChip, Sheet, spacing, Text } from '../../design-system';
 import { useInterestCatalog } from '../../hooks/useInterestCatalog';
 import { sessionQueryOptions } from '../../services/api/sessions';
 import type { Schemas } from '../../services/api/types';
 import { QueryState } from '../QueryState';
 import { CommonCard } from './CommonCard';
+import { CommonCardSkeleton } from './CommonCardSkeleton';
 import { VisibilityNote } from './VisibilityNote';
 
 const SPHERES_WIDTH = 150;
@@ -25,13 +26,12 @@ interface CommonCardSheetProps {
 export function CommonCardSheet({ isOpen, ...contentProps }: CommonCardSheetProps) {
   return (
     <Sheet isOpen={isOpen} onClose={contentProps.onClose}>
-      <CardContent {...contentProps} />
-      <Button label="Back to chat" variant="secondary" onPress={contentProps.onClose} />
+      <SheetContent {...contentProps} />
     </Sheet>
   );
 }
 
-function CardContent({
+function SheetContent({
   sessionId,
   onClose,
   partnerName,
@@ -39,85 +39,70 @@ function CardContent({
 }: Omit<CommonCardSheetProps, 'isOpen'>) {
   const sessionQuery = useQuery(sessionQueryOptions(sessionId));
   const { data: catalog } = useInterestCatalog();
-  const [selectedInterestId, setSelectedInterestId] = useState<string>();
+  const [selectedInterestId, setSelectedInterestId] = useState<string | null>(null);
   const selectedInterest = catalog?.find(({ id }) => id === selectedInterestId);
   const offersOpeningLines = onOpeningLine !== undefined && catalog !== undefined;
 
-  function chooseOpeningLine(text: string): void {
-    onClose();
-    onOpeningLine?.(text);
+  if (selectedInterest && onOpeningLine) {
+    return (
+      <OpeningLine
+        interest={selectedInterest}
+        onBack={() => setSelectedInterestId(null)}
+        onChoose={() => {
+          onClose();
+          onOpeningLine(selectedInterest.openingLine);
+        }}
+      />
+    );
   }
 
   return (
-    <QueryState query={sessionQuery} skeleton={<CardSkeleton />}>
-      {(session) => (
-        <>
-          <CommonCard
-            session={session}
-            caption="Your Common Card with"
-            partnerName={partnerName}
-            spheresWidth={SPHERES_WIDTH}
-            onInterestPress={offersOpeningLines ? ({ id }) => setSelectedInterestId(id) : undefined}
-          >
-            {offersOpeningLines && (
-              <OpeningLine interest={selectedInterest} onChoose={chooseOpeningLine} />
-            )}
-          </CommonCard>
-          {session.state !== 'revealed' && !selectedInterest && (
-            <VisibilityNote session={session} />
-          )}
-        </>
-      )}
-    </QueryState>
+    <>
+      <QueryState query={sessionQuery} skeleton={<CommonCardSkeleton />}>
+        {(session) => (
+          <>
+            <CommonCard
+              session={session}
+              caption="Your Common Card with"
+              partnerName={partnerName}
+              spheresWidth={SPHERES_WIDTH}
+              onInterestPress={
+                offersOpeningLines ? ({ id }) => setSelectedInterestId(id) : undefined
+              }
+            />
+            {session.state !== 'revealed' && <VisibilityNote session={session} />}
+          </>
+        )}
+      </QueryState>
+      <Button label="Back to chat" variant="secondary" onPress={onClose} />
+    </>
   );
 }
 
 interface OpeningLineProps {
-  interest: Schemas['CatalogInterest'] | undefined;
-  onChoose: (text: string) => void;
+  interest: Schemas['CatalogInterest'];
+  onChoose: () => void;
+  onBack: () => void;
 }
 
-function OpeningLine({ interest, onChoose }: OpeningLineProps) {
-  if (!interest) {
-    return (
-      <Text variant="caption" color="secondary" align="center">
-        Tap an interest for an opening line.
-      </Text>
-    );
-  }
+function OpeningLine({ interest, onChoose, onBack }: OpeningLineProps) {
   return (
-    <Entrance key={interest.id}>
-      <Card variant="surface" style={styles.openingLine}>
-        <Text
-          variant="caption"
-          color="secondary"
-          align="center"
-        >{`Ask about ${interest.name}`}</Text>
+    <>
+      <Entrance style={styles.openingLine}>
+        <InterestChip label={interest.name} category={interest.category} />
         <Text aria-live="polite" variant="question" align="center">
           {interest.openingLine}
         </Text>
-        <Button
-          label="Use this line"
-          icon="corner-down-left"
-          onPress={() => onChoose(interest.openingLine)}
-        />
-      </Card>
-    </Entrance>
-  );
-}
-
-function CardSkeleton() {
-  return (
-    <View style={styles.skeleton}>
-      <Skeleton width={SPHERES_WIDTH} height={92} radius={radii.round} />
-      <Skeleton width="55%" height={36} />
-      <Skeleton width="65%" />
-      <Skeleton width="85%" height={34} />
-    </View>
+        <Text variant="caption" color="secondary" align="center">
+          You can edit it before you send it.
+        </Text>
+      </Entrance>
+      <Button label="Use this line" onPress={onChoose} />
+      <Button label="Pick another interest" variant="secondary" onPress={onBack} />
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  openingLine: { gap: spacing.md },
-  skeleton: { alignItems: 'center', gap: spacing.lg, paddingBottom: spacing.lg },
+  openingLine: { alignItems: 'center', gap: spacing.md, paddingBottom: spacing.sm },
 });

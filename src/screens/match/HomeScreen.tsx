@@ -103,12 +103,13 @@ export function HomeScreen() {
             </>
           )}
           {search.phase === 'expired' && (
-            <>
+            <View style={styles.buttons}>
               <Button
                 label="Try again"
                 disabled={!isOnline}
                 isLoading={startSearch.isPending}
                 onPress={startSearch.mutate}
+                style={styles.button}
               />
               <Button
                 label={
@@ -116,8 +117,9 @@ export function HomeScreen() {
                 }
                 variant="secondary"
                 onPress={editInterests}
+                style={styles.button}
               />
-            </>
+            </View>
           )}
           {(search.phase === 'idle' || search.phase === 'matched') && (
             <InterestsCard interests={interests} onEdit={editInterests} />
@@ -137,5 +139,7 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingTop: spacing.xs, paddingHorizontal: spacing.gutter },
   texts: { gap: spacing.xs, marginTop: spacing.md },
   footer: { gap: spacing.sm, marginTop: spacing.xl },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  button: { flexGrow: 1 },
   cancel: { alignSelf: 'center', minWidth: 160 },
 });

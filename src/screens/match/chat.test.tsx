@@ -106,7 +106,7 @@ describe('countdown', () => {
 
   it.each([
     [120, 'Under two minutes left.'],
-    [30, 'Last 30 seconds. Make them count.'],
+    [30, 'Last 30 seconds!'],
   ])('warns once with %i seconds left', async (remainingSeconds, warning) => {
     const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
     const times = buildChatTimes();

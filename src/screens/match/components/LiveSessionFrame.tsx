@@ -41,9 +41,9 @@ export function LiveSessionFrame({ children }: PropsWithChildren) {
 }
 
 function getStatusText({ state, myVote }: Schemas['Session']): string {
-  if (state === 'card') return 'Your chat is about to start';
-  if (state === 'active') return 'Your chat is still running';
-  return myVote === null ? 'Reveal profile?' : 'Waiting for their answer';
+  if (state === 'card') return 'About to start';
+  if (state === 'active') return 'Tap to go back';
+  return myVote === null ? 'Reveal profile?' : 'You said yes';
 }
 
 function LiveSessionBar({ session }: { session: Schemas['Session'] }) {

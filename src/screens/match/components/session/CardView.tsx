@@ -23,14 +23,16 @@ import { MenuButton } from './MenuButton';
 import type { SessionViewProps } from './SessionSheets';
 import { WaitingNotice } from './WaitingNotice';
 
-const SPHERES_WIDTHS = { regular: 260, compact: 130 };
+const SPHERES_WIDTHS = { large: 260, medium: 140, small: 96 };
 /** Above this count the chips need the room that the large spheres take. */
-const LARGE_SPHERES_MAX_INTEREST_COUNT = 6;
+const SPACIOUS_MAX_INTEREST_COUNT = 6;
 
 export function CardView({ session, onOpenSheet }: SessionViewProps) {
   const { partnerAlias, ready } = session;
-  const isCompact =
-    useIsCompactHeight() || session.sharedInterests.length > LARGE_SPHERES_MAX_INTEREST_COUNT;
+  const isCompact = useIsCompactHeight();
+  const isDense = isCompact || session.sharedInterests.length > SPACIOUS_MAX_INTEREST_COUNT;
+  const denseSpheresWidth = isCompact ? SPHERES_WIDTHS.small : SPHERES_WIDTHS.medium;
+  const readyNotice = <ReadyNotice partnerAlias={partnerAlias} isReady={ready.partner} />;
   const start = useMutation({
     mutationFn: () => startSession(session.id),
     onMutate: haptics.light,
@@ -43,28 +45,24 @@ export function CardView({ session, onOpenSheet }: SessionViewProps) {
         backKind="close"
         onBack={() => onOpenSheet('leave')}
         actions={<MenuButton onOpenSheet={onOpenSheet} />}
-      />
+      >
+        {isCompact && readyNotice}
+      </ScreenHeader>
       <ConnectionBanner session={session} />
       <ScrollView contentContainerStyle={styles.scrollContent}>
-        <Card style={[styles.card, !isCompact && styles.spaciousCard]}>
+        <Card style={[styles.card, !isDense && styles.spaciousCard]}>
           <CommonCard
             session={session}
             caption="You matched with"
-            spheresWidth={SPHERES_WIDTHS[isCompact ? 'compact' : 'regular']}
+            spheresWidth={isDense ? denseSpheresWidth : SPHERES_WIDTHS.large}
+            isDense={isDense}
             hasEntrance
           />
           <VisibilityNote session={session} />
         </Card>
       </ScrollView>
       <View style={styles.footer}>
-        <View aria-live="polite" style={styles.readySlot}>
-          {ready.partner && (
-            <Entrance style={styles.ready}>
-              <Icon name="check-circle" color="success" size={sizes.iconSmall} />
-              <Text variant="labelSmall" color="success">{`${partnerAlias} is ready`}</Text>
-            </Entrance>
-          )}
-        </View>
+        {!isCompact && readyNotice}
         {ready.me ? (
           <WaitingNotice text={`Waiting for ${partnerAlias}…`} />
         ) : (
@@ -80,6 +78,23 @@ export function CardView({ session, onOpenSheet }: SessionViewProps) {
   );
 }
 
+function ReadyNotice({ partnerAlias, isReady }: { partnerAlias: string; isReady: boolean }) {
+  return (
+    <View aria-live="polite" style={styles.readySlot}>
+      {isReady && (
+        <Entrance style={styles.ready}>
+          <Icon name="check-circle" color="success" size={sizes.iconSmall} />
+          <Text
+            variant="labelSmall"
+            color="success"
+            style={styles.readyText}
+          >{`${partnerAlias} is ready`}</Text>
+        </Entrance>
+      )}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   scrollContent: {
     flexGrow: 1,
@@ -92,4 +107,5 @@ const styles = StyleSheet.create({
   footer: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingTop: spacing.xs },
   readySlot: { minHeight: 18 },
   ready: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6 },
+  readyText: { flexShrink: 1 },
 });

@@ -21,7 +21,7 @@ import { type Fact, FactRow } from '../FactRow';
 import { MenuButton } from './MenuButton';
 import type { SessionViewProps } from './SessionSheets';
 
-const SPHERE_SIZES = { regular: 84, compact: 44 };
+const SPHERE_SIZE = 84;
 
 const HIDDEN_FACT: Fact = {
   icon: 'eye-off',
@@ -57,7 +57,7 @@ export function EndedView({ session, onOpenSheet }: SessionViewProps) {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const startSearch = useStartSearch();
-  const sphereSize = SPHERE_SIZES[useIsCompactHeight() ? 'compact' : 'regular'];
+  const isCompact = useIsCompactHeight();
 
   useEffect(() => AccessibilityInfo.announceForAccessibility('Session ended'), []);
 
@@ -76,12 +76,14 @@ export function EndedView({ session, onOpenSheet }: SessionViewProps) {
       />
       <ScrollView contentContainerStyle={styles.content}>
         <Entrance style={styles.titles}>
-          <View style={styles.spheres}>
-            <Sphere name={session.myAlias} size={sphereSize} />
-            <View style={styles.partnerSphere}>
-              <Sphere name={session.partnerAlias} size={sphereSize} />
+          {!isCompact && (
+            <View style={styles.spheres}>
+              <Sphere name={session.myAlias} size={SPHERE_SIZE} />
+              <View style={styles.partnerSphere}>
+                <Sphere name={session.partnerAlias} size={SPHERE_SIZE} />
+              </View>
             </View>
-          </View>
+          )}
           <Text role="heading" variant="display" align="center">
             Session ended
           </Text>
@@ -105,12 +107,18 @@ export function EndedView({ session, onOpenSheet }: SessionViewProps) {
       </ScrollView>
       <View style={styles.footer}>
         <Button
+          label="Report"
+          variant="secondary"
+          icon="flag"
+          onPress={() => onOpenSheet('report')}
+        />
+        <Button
           label="Search again"
           disabled={!isOnline}
           isLoading={startSearch.isPending}
           onPress={searchAgain}
+          style={styles.searchButton}
         />
-        <Button label="Report" variant="ghost" icon="flag" onPress={() => onOpenSheet('report')} />
       </View>
     </Screen>
   );
@@ -120,7 +128,7 @@ const styles = StyleSheet.create({
   content: {
     flexGrow: 1,
     justifyContent: 'center',
-    gap: spacing.xxl,
+    gap: spacing.xl,
     paddingHorizontal: spacing.gutter,
     paddingBottom: spacing.lg,
   },
@@ -133,5 +141,12 @@ const styles = StyleSheet.create({
   },
   partnerSphere: { opacity: 0.4 },
   card: { gap: spacing.md },
-  footer: { gap: spacing.xs, paddingHorizontal: spacing.gutter, paddingTop: spacing.sm },
+  searchButton: { flexGrow: 1 },
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.sm,
+  },
 });

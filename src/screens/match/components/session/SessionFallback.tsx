@@ -1,16 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { StyleSheet } from 'react-native';
+import { CommonCardSkeleton } from '../../../../components/commonCard/CommonCardSkeleton';
 import { QueryState } from '../../../../components/QueryState';
-import {
-  Card,
-  EmptyState,
-  radii,
-  Screen,
-  ScreenHeader,
-  Skeleton,
-  spacing,
-} from '../../../../design-system';
+import { Card, EmptyState, Screen, ScreenHeader, spacing } from '../../../../design-system';
 
 /** The loading, error and not-found states of the Session screen. */
 export function SessionFallback({ query }: { query: UseQueryResult }) {
@@ -23,10 +16,7 @@ export function SessionFallback({ query }: { query: UseQueryResult }) {
         query={query}
         skeleton={
           <Card style={styles.card}>
-            <Skeleton width={220} height={136} radius={radii.round} />
-            <Skeleton width="55%" height={36} />
-            <Skeleton width="65%" />
-            <Skeleton width="85%" height={34} />
+            <CommonCardSkeleton />
           </Card>
         }
         notFound={
@@ -45,11 +35,4 @@ export function SessionFallback({ query }: { query: UseQueryResult }) {
   );
 }
 
-const styles = StyleSheet.create({
-  card: {
-    alignItems: 'center',
-    gap: spacing.xl,
-    margin: spacing.gutter,
-    paddingVertical: spacing.giant,
-  },
-});
+const styles = StyleSheet.create({ card: { margin: spacing.gutter } });
