@@ -61,7 +61,7 @@ it('acceptance 4: two Yes votes show the real name and then open the thread', as
 
   expect(await screen.findByRole('heading', { name: 'Meet Theo Lindqvist' })).toBeOnTheScreen();
   await waitFor(() =>
-    expect(navigationRef.getRootState().routes).toMatchObject([
+    expect(navigationRef.getRootState()?.routes).toMatchObject([
       { name: 'Tabs' },
       { name: 'Thread', params: { threadId: THREAD.id } },
     ]),
