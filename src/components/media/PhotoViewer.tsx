@@ -85,7 +85,7 @@ function ZoomablePhoto({ photo, label, ...options }: ZoomablePhotoProps) {
   return (
     <GestureDetector gesture={gesture}>
       <View accessible role="img" aria-label={label} style={[styles.page, options.viewport]}>
-        <Animated.View style={[styles.root, zoomStyle]}>
+        <Animated.View style={[styles.photo, zoomStyle]}>
           <MediaImage media={photo} variant="original" contentFit="contain" />
         </Animated.View>
       </View>
@@ -96,6 +96,7 @@ function ZoomablePhoto({ photo, label, ...options }: ZoomablePhotoProps) {
 const useStyles = createStyles(({ colors, radii }) => ({
   root: { flex: 1 },
   backdrop: { position: 'absolute', inset: 0, backgroundColor: colors.mediaBackground },
+  photo: { flex: 1, pointerEvents: 'none' },
   page: { overflow: 'hidden' },
   header: {
     position: 'absolute',

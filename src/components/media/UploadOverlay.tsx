@@ -1,7 +1,9 @@
 import { View } from 'react-native';
-import { createStyles, IconButton, ProgressRing, sizes } from '../../design-system';
+import { createStyles, Icon, IconButton, ProgressRing, sizes } from '../../design-system';
 
 const RING_SIZE = 34;
+/** A short arc shows that the upload has started. */
+const MIN_RING_PROGRESS = 0.06;
 
 interface UploadOverlayProps {
   /** From 0 to 1. */
@@ -23,7 +25,12 @@ export function UploadOverlay({ progress, onCancel }: UploadOverlayProps) {
         aria-valuenow={Math.round(progress * 100)}
         style={styles.disc}
       >
-        <ProgressRing progress={progress} size={RING_SIZE} />
+        <ProgressRing progress={Math.max(MIN_RING_PROGRESS, progress)} size={RING_SIZE} />
+        {!onCancel && (
+          <View style={styles.layer}>
+            <Icon name="arrow-up" color="accent" size={sizes.iconSmall} />
+          </View>
+        )}
       </View>
       {onCancel && (
         <IconButton

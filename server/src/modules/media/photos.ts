@@ -12,7 +12,8 @@ export const PHOTO_CONTENT_TYPE = 'image/webp';
 
 const PHOTO_FORMATS = ['jpg', 'png', 'apng', 'webp', 'gif', 'heic'] as const;
 const THUMBNAIL_MAX_SIDE_PIXELS = 800;
-const PLACEHOLDER_MAX_SIDE_PIXELS = 16;
+const PLACEHOLDER_MAX_SIDE_PIXELS = 24;
+const PLACEHOLDER_BLUR_SIGMA = 2;
 const WEBP_OPTIONS = { quality: 82, effort: 2 };
 
 /** Bounds decoder memory, and leaves half of the libuv thread pool to file and DNS calls. */
@@ -65,18 +66,19 @@ async function encodeVariants(path: string, format: PhotoFormat) {
     .raw()
     .toBuffer({ resolveWithObject: true });
   const { width, height, channels } = info;
-  const encode = (maxSidePixels: number) =>
-    fitWithin(sharp(data, { raw: { width, height, channels } }), maxSidePixels)
-      .webp(WEBP_OPTIONS)
-      .toBuffer();
+  const resize = (maxSidePixels: number) =>
+    fitWithin(sharp(data, { raw: { width, height, channels } }), maxSidePixels).webp(WEBP_OPTIONS);
 
-  const placeholder = await encode(PLACEHOLDER_MAX_SIDE_PIXELS);
+  // The placeholder also stands for a photo that is hidden until tapped, so it shows no detail.
+  const placeholder = await resize(PLACEHOLDER_MAX_SIDE_PIXELS)
+    .blur(PLACEHOLDER_BLUR_SIGMA)
+    .toBuffer();
   return {
     width,
     height,
     placeholder: `data:${PHOTO_CONTENT_TYPE};base64,${placeholder.toString('base64')}`,
-    original: await encode(LIMITS.photoMaxSidePixels),
-    thumbnail: await encode(THUMBNAIL_MAX_SIDE_PIXELS),
+    original: await resize(LIMITS.photoMaxSidePixels).toBuffer(),
+    thumbnail: await resize(THUMBNAIL_MAX_SIDE_PIXELS).toBuffer(),
   };
 }
 
