@@ -4,7 +4,7 @@ import { ApiError } from './api/ApiError';
 import { onRequestSettled, request } from './api/client';
 import { realtimeClient } from './realtime/realtimeClient';
 
-export const HEALTH_PROBE_INTERVAL_MS = 3_000;
+const HEALTH_PROBE_INTERVAL_MS = 3_000;
 
 /**
  * Keeps TanStack's `onlineManager`, the app's one record of connectivity, current. The phone's

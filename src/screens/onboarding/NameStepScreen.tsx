@@ -1,9 +1,9 @@
 import { usePrefetchQuery } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
-import type { TextInput } from 'react-native';
+import { StyleSheet, type TextInput, View } from 'react-native';
 import { FormIntro } from '../../components/FormIntro';
 import { ProfilePhotoControl } from '../../components/media/ProfilePhotoControl';
-import { Button, ConfirmSheet, TextField } from '../../design-system';
+import { Button, ConfirmSheet, spacing, Text, TextField } from '../../design-system';
 import type { ScreenProps } from '../../navigation/types';
 import { interestCatalogQueryOptions } from '../../services/api/interestCatalog';
 import { LIMITS } from '../../services/api/limits.generated';
@@ -53,12 +53,20 @@ export function NameStepScreen({ navigation }: ScreenProps<'OnboardingName'>) {
         autoCorrect={false}
         enterKeyHint="next"
       />
-      <ProfilePhotoControl
-        name={displayName}
-        photo={photo}
-        onChange={(nextPhoto) => updateDraft({ photo: nextPhoto })}
-        onUploadingChange={setIsUploadingPhoto}
-      />
+      <View style={styles.photo}>
+        <Text variant="labelSmall">
+          Your photo{' '}
+          <Text variant="caption" color="secondary">
+            · optional
+          </Text>
+        </Text>
+        <ProfilePhotoControl
+          name={displayName}
+          photo={photo}
+          onChange={(nextPhoto) => updateDraft({ photo: nextPhoto })}
+          onUploadingChange={setIsUploadingPhoto}
+        />
+      </View>
       <ConfirmSheet
         isOpen={isConfirmingExit}
         onClose={() => setIsConfirmingExit(false)}
@@ -71,3 +79,5 @@ export function NameStepScreen({ navigation }: ScreenProps<'OnboardingName'>) {
     </StepLayout>
   );
 }
+
+const styles = StyleSheet.create({ photo: { gap: spacing.sm } });
