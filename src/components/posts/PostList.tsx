@@ -14,7 +14,8 @@ import { PostCard } from './PostCard';
 import { PostListSkeleton } from './PostListSkeleton';
 import { PostMenu } from './PostMenu';
 
-const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 30 };
+/** Any row whose video can be tapped must count as viewable, or it could never leave the screen. */
+const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 1, minimumViewTime: 0 };
 
 const getPostId = (post: Post) => post.id;
 
@@ -41,7 +42,8 @@ export function PostList({ source, onRefresh, ...listProps }: PostListProps) {
   const isFocused = useIsFocused();
   const viewerId = useMember().id;
   const [menuPost, setMenuPost] = useState<Post | null>(null);
-  const [viewablePostIds, setViewablePostIds] = useState<readonly string[]>([]);
+  // Indexes, because FlashList reports no change when other posts move to the same indexes.
+  const [viewableIndexes, setViewableIndexes] = useState<readonly (number | null)[]>([]);
   useScrollToTop(listRef);
 
   // Shows the viewer the post that they have just published.
@@ -52,22 +54,22 @@ export function PostList({ source, onRefresh, ...listProps }: PostListProps) {
   }, [ownNewestPostId]);
 
   const trackViewablePosts = useCallback((change: { viewableItems: ViewToken<Post>[] }) => {
-    setViewablePostIds(change.viewableItems.map(({ key }) => key));
+    setViewableIndexes(change.viewableItems.map(({ index }) => index));
   }, []);
 
   const isAuthorLinked = source.type !== 'user';
   const currentInterestId = source.type === 'interest' ? source.interestId : undefined;
   const renderPost: ListRenderItem<Post> = useCallback(
-    ({ item: post }) => (
+    ({ item: post, index }) => (
       <PostCard
         post={post}
-        isVideoOnScreen={hasVideo(post) && isFocused && viewablePostIds.includes(post.id)}
+        isVideoOnScreen={hasVideo(post) && isFocused && viewableIndexes.includes(index)}
         isAuthorLinked={isAuthorLinked}
         currentInterestId={currentInterestId}
         onOpenMenu={setMenuPost}
       />
     ),
-    [isFocused, viewablePostIds, isAuthorLinked, currentInterestId],
+    [isFocused, viewableIndexes, isAuthorLinked, currentInterestId],
   );
 
   return (

@@ -28,7 +28,8 @@ import { PostingIdentity } from './components/PostingIdentity';
 import { usePostForm } from './hooks/usePostForm';
 
 export function ComposePostScreen({ navigation, route }: ScreenProps<'ComposePost'>) {
-  const closeScreen = () => navigation.goBack();
+  // A match can open above this screen while a post is uploading.
+  const closeScreen = () => navigation.isFocused() && navigation.goBack();
   const form = usePostForm(route.params?.interestId, closeScreen);
   const { draft, errors, isPosting } = form;
   const isOnline = useIsOnline();

@@ -52,7 +52,7 @@ export function InterestScreen({ navigation, route }: ScreenProps<'Interest'>) {
 
   return (
     <Screen edges={['top']}>
-      <ScreenHeader onBack={() => navigation.goBack()} />
+      <ScreenHeader title={interestQuery.data?.name} onBack={() => navigation.goBack()} />
       <OfflineBanner />
       <QueryState
         query={interestQuery}

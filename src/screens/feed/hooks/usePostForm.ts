@@ -56,10 +56,13 @@ export function usePostForm(initialInterestId: string | undefined, onPosted: () 
 
   function submit(): void {
     Keyboard.dismiss();
-    const isInvalid = Object.values(getDraftErrors(draft)).some(Boolean);
+    const { body: bodyError, interests: interestsError } = getDraftErrors(draft);
+    const isInvalid = Boolean(bodyError ?? interestsError);
     setHasSubmitted(isInvalid);
-    if (isInvalid) haptics.warning();
-    else mutation.mutate(draft, { onSuccess: onPosted });
+    if (!isInvalid) return mutation.mutate(draft, { onSuccess: onPosted });
+    haptics.warning();
+    // Attachments can push the tags and their error off the screen.
+    if (interestsError && draft.media.length > 0) showToast({ message: interestsError });
   }
 
   const errors: DraftErrors = hasSubmitted

@@ -1,32 +1,38 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { Button, IconTile, interestCategories, spacing, Text } from '../../../design-system';
+import {
+  Button,
+  Icon,
+  interestCategories,
+  radii,
+  sizes,
+  spacing,
+  Text,
+  useTheme,
+} from '../../../design-system';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import type { Schemas } from '../../../services/api/types';
 import { formatMemberCount } from '../memberCount';
 import { JoinButton } from './JoinButton';
 
-const ICON_TILE_SIZE = 64;
-
-/** The top of an interest page: name, member count, Join or Leave, and Post. */
+/** The top of an interest page: member count, a question to post about, Join or Leave, and Post. */
 export function InterestSummary({ interest }: { interest: Schemas['CatalogInterest'] }) {
   const navigation = useNavigation();
   const { title, icon, pastel } = interestCategories[interest.category];
+  const { fill, text } = useTheme().pastels[pastel];
   return (
     <View style={styles.summary}>
-      <View style={styles.identity}>
-        <IconTile icon={icon} pastel={pastel} size={ICON_TILE_SIZE} />
-        <View style={styles.texts}>
-          <Text role="heading" variant="title">
-            {interest.name}
-          </Text>
-          <Text color="secondary">
+      <View style={[styles.card, { backgroundColor: fill }]}>
+        <View style={styles.row}>
+          <Icon name={icon} pastel={pastel} size={sizes.iconSmall} />
+          <Text variant="labelSmall" style={[styles.flexible, { color: text }]}>
             {formatMemberCount(interest.memberCount)} · {title}
           </Text>
         </View>
+        <Text variant="question">{interest.openingLine}</Text>
       </View>
-      <View style={styles.buttons}>
-        <JoinButton interest={interest} style={styles.button} />
+      <View style={styles.row}>
+        <JoinButton interest={interest} style={styles.flexible} />
         <Button
           label="Post"
           accessibilityLabel={`New post about ${interest.name}`}
@@ -34,7 +40,7 @@ export function InterestSummary({ interest }: { interest: Schemas['CatalogIntere
           variant="secondary"
           disabled={!useIsOnline()}
           onPress={() => navigation.navigate('ComposePost', { interestId: interest.id })}
-          style={styles.button}
+          style={styles.flexible}
         />
       </View>
     </View>
@@ -42,9 +48,8 @@ export function InterestSummary({ interest }: { interest: Schemas['CatalogIntere
 }
 
 const styles = StyleSheet.create({
-  summary: { gap: spacing.lg, paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
-  identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-  texts: { flex: 1, gap: spacing.xxs },
-  buttons: { flexDirection: 'row', gap: spacing.sm },
-  button: { flex: 1 },
+  summary: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
+  card: { gap: spacing.sm, padding: spacing.lg, borderRadius: radii.card },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  flexible: { flex: 1 },
 });
