@@ -1,20 +1,23 @@
-import { PendingScreen } from '../../navigation/PendingScreen';
 import { Stack } from '../../navigation/Stack';
+import type { FollowListKind } from '../../services/api/people';
+import { EditProfileScreen } from './EditProfileScreen';
+import { FollowListScreen } from './FollowListScreen';
+import { ProfileScreen } from './ProfileScreen';
 
 export type ProfileParamList = {
   Profile: { userId: string };
   EditProfile: undefined;
-  FollowList: { userId: string; kind: 'followers' | 'following' };
+  FollowList: { userId: string; kind: FollowListKind };
 };
 
-export const YouTabScreen = PendingScreen;
+export { YouTabScreen } from './YouTabScreen';
 
 export function renderProfileScreens() {
   return (
     <Stack.Group>
-      <Stack.Screen name="Profile" component={PendingScreen} />
-      <Stack.Screen name="EditProfile" component={PendingScreen} />
-      <Stack.Screen name="FollowList" component={PendingScreen} />
+      <Stack.Screen name="Profile" component={ProfileScreen} />
+      <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+      <Stack.Screen name="FollowList" component={FollowListScreen} />
     </Stack.Group>
   );
 }

@@ -31,8 +31,12 @@ export async function updateProfile(body: RequestBody<'patch', '/me/profile'>): 
   setCachedAccount(await request('patch', '/me/profile', { body }));
 }
 
-/** Interests also decide the feed, the member counts and what profiles have in common. */
-export async function updateInterests(interestIds: string[]): Promise<void> {
-  await updateProfile({ interestIds });
+/** For name, photo, bio, anonymity and interests, which also appear in other cached data. */
+export async function updatePublicProfile(body: Schemas['ProfileChanges']): Promise<void> {
+  await updateProfile(body);
   void queryClient.invalidateQueries();
+}
+
+export function updateInterests(interestIds: string[]): Promise<void> {
+  return updatePublicProfile({ interestIds });
 }
