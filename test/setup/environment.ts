@@ -1,4 +1,5 @@
 import '@testing-library/react-native/dont-cleanup-after-each';
+import type * as Persister from '@tanstack/query-async-storage-persister';
 import { cleanupAsync, configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 import { WebSocket } from 'ws';
@@ -16,3 +17,11 @@ const printWarning = console.warn;
 console.warn = (...args: unknown[]) => {
   if (!String(args[0]).startsWith('InteractionManager has been deprecated')) printWarning(...args);
 };
+
+// The cache's write throttle would leave a timer running after the last test, and block Jest's exit.
+jest.mock('@tanstack/query-async-storage-persister', () => {
+  const library = jest.requireActual<typeof Persister>('@tanstack/query-async-storage-persister');
+  const createAsyncStoragePersister: typeof library.createAsyncStoragePersister = (options) =>
+    library.createAsyncStoragePersister({ ...options, throttleTime: 0 });
+  return { createAsyncStoragePersister };
+});

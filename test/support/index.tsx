@@ -39,7 +39,7 @@ beforeEach(async () => {
 });
 
 afterEach(async () => {
-  // Signing out before the unmount also replaces a throttled write of the cache with an empty one.
+  // Signing out resets every store and cache that belongs to an account.
   await act(() => Promise.resolve(clearAuthSession()));
   await cleanupAsync();
   server.stop();
