@@ -3,6 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useMember } from '../../contexts/AccountContext';
 import { ActionSheet, ConfirmSheet, type SheetAction, showToast } from '../../design-system';
+import { setFollowing } from '../../services/api/people';
 import { deletePost, type Post } from '../../services/api/posts';
 import { SafetySheet } from '../safety/SafetySheet';
 import { showErrorToast } from '../showErrorToast';
@@ -52,6 +53,15 @@ function OwnPostMenu({ post, onClose }: PostMenuProps) {
   return <ActionSheet isOpen title="Your post" actions={[deleteAction]} onClose={onClose} />;
 }
 
+/** Runs after the menu has closed, so a toast reports the outcome. */
+function toggleFollow({ author, isFollowingAuthor }: Post): void {
+  const message = `${isFollowingAuthor ? 'Unfollowed' : 'Following'} ${author.name}.`;
+  setFollowing(author.id, !isFollowingAuthor).then(
+    () => showToast({ tone: 'success', message }),
+    showErrorToast,
+  );
+}
+
 function OtherPostMenu({ post, onClose }: PostMenuProps) {
   const navigation = useNavigation();
   const messageAction: SheetAction = {
@@ -59,10 +69,16 @@ function OtherPostMenu({ post, onClose }: PostMenuProps) {
     icon: 'message-circle',
     onPress: () => navigation.navigate('Thread', { userId: post.author.id }),
   };
+  const followAction: SheetAction = {
+    label: post.isFollowingAuthor ? 'Unfollow' : 'Follow',
+    icon: post.isFollowingAuthor ? 'user-minus' : 'user-plus',
+    pastel: 'green',
+    onPress: () => toggleFollow(post),
+  };
   return (
     <SafetySheet
       target={{ type: 'post', id: post.id, person: post.author }}
-      actions={post.canMessageAuthor ? [messageAction] : []}
+      actions={post.canMessageAuthor ? [messageAction, followAction] : [followAction]}
       onClose={onClose}
     />
   );

@@ -1,27 +1,9 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
-import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { toAvatarProps } from '../../../components/PersonAvatar';
+import type { ReactElement } from 'react';
+import { PersonEntryRow, PersonListSkeleton } from '../../../components/PersonEntryRow';
 import { PagedList } from '../../../components/posts/PagedList';
-import { useMember } from '../../../contexts/AccountContext';
-import { EmptyState, PersonRow, PersonRowSkeleton, spacing, Tag } from '../../../design-system';
+import { EmptyState } from '../../../design-system';
 import { useCursorList } from '../../../hooks/useCursorList';
 import { getInterestPeopleSource } from '../../../services/api/interests';
-import type { Schemas } from '../../../services/api/types';
-
-const MemberRow = memo(function MemberRow({ person }: Schemas['PersonEntry']) {
-  const navigation = useNavigation();
-  const isViewer = useMember().id === person.id;
-  return (
-    <View style={styles.gutter}>
-      <PersonRow
-        {...toAvatarProps(person)}
-        nameAccessory={isViewer && <Tag label="You" />}
-        onPress={() => navigation.dispatch(StackActions.push('Profile', { userId: person.id }))}
-      />
-    </View>
-  );
-});
 
 interface InterestPeopleListProps {
   interestId: string;
@@ -35,12 +17,8 @@ export function InterestPeopleList({ interestId, ...listProps }: InterestPeopleL
       {...listProps}
       list={useCursorList(getInterestPeopleSource(interestId))}
       keyExtractor={({ person }) => person.id}
-      renderItem={({ item }) => <MemberRow {...item} />}
-      skeleton={
-        <View style={styles.gutter}>
-          <PersonRowSkeleton />
-        </View>
-      }
+      renderItem={({ item }) => <PersonEntryRow {...item} />}
+      skeleton={<PersonListSkeleton />}
       empty={
         <EmptyState
           icon="users"
@@ -51,5 +29,3 @@ export function InterestPeopleList({ interestId, ...listProps }: InterestPeopleL
     />
   );
 }
-
-const styles = StyleSheet.create({ gutter: { paddingHorizontal: spacing.gutter } });
