@@ -14,46 +14,56 @@ interface TabBarProps<Key extends string> {
   items: readonly { key: Key; label: string; icon: IconName; badgeCount?: number }[];
   activeKey: Key;
   onSelect: (key: Key) => void;
+  /** Hides content that scrolls below the bar. Only for a screen with the plain background. */
+  hasBackdrop?: boolean;
 }
 
 /** The floating tab bar. It positions itself over the bottom of its parent. */
-export function TabBar<Key extends string>({ items, activeKey, onSelect }: TabBarProps<Key>) {
+export function TabBar<Key extends string>({
+  items,
+  activeKey,
+  onSelect,
+  hasBackdrop,
+}: TabBarProps<Key>) {
   const styles = useStyles();
   const bottom = useBottomOffset();
   return (
-    <FloatingBar role="tablist" style={[styles.bar, { bottom }]}>
-      {items.map(({ key, label, icon, badgeCount = 0 }) => {
-        const isActive = key === activeKey;
-        const color = isActive ? 'accent' : 'secondary';
-        return (
-          <Touchable
-            key={key}
-            role="tab"
-            aria-selected={isActive}
-            accessibilityLabel={badgeCount > 0 ? `${label}, ${badgeCount} unread` : label}
-            onPress={() => {
-              haptics.light();
-              onSelect(key);
-            }}
-            style={[styles.tab, isActive && styles.activeTab]}
-          >
-            <Icon name={icon} color={color} />
-            <Text
-              variant="micro"
-              color={color}
-              numberOfLines={1}
-              adjustsFontSizeToFit
-              maxFontSizeMultiplier={maxFontScale.compact}
+    <>
+      {hasBackdrop && <View style={[styles.backdrop, { height: bottom + sizes.tabBar / 2 }]} />}
+      <FloatingBar role="tablist" style={[styles.bar, { bottom }]}>
+        {items.map(({ key, label, icon, badgeCount = 0 }) => {
+          const isActive = key === activeKey;
+          const color = isActive ? 'accent' : 'secondary';
+          return (
+            <Touchable
+              key={key}
+              role="tab"
+              aria-selected={isActive}
+              accessibilityLabel={badgeCount > 0 ? `${label}, ${badgeCount} unread` : label}
+              onPress={() => {
+                haptics.light();
+                onSelect(key);
+              }}
+              style={[styles.tab, isActive && styles.activeTab]}
             >
-              {label}
-            </Text>
-            <View style={styles.badge}>
-              <Badge count={badgeCount} size="small" />
-            </View>
-          </Touchable>
-        );
-      })}
-    </FloatingBar>
+              <Icon name={icon} color={color} />
+              <Text
+                variant="micro"
+                color={color}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                maxFontSizeMultiplier={maxFontScale.compact}
+              >
+                {label}
+              </Text>
+              <View style={styles.badge}>
+                <Badge count={badgeCount} size="small" />
+              </View>
+            </Touchable>
+          );
+        })}
+      </FloatingBar>
+    </>
   );
 }
 
@@ -63,6 +73,13 @@ export function useTabBarInset(): number {
 }
 
 const useStyles = createStyles(({ colors, radii }) => ({
+  backdrop: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    backgroundColor: colors.background,
+  },
   bar: {
     position: 'absolute',
     left: 0,
