@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { type PropsWithChildren, useMemo } from 'react';
 import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createStyles, Icon, Sphere, Text, Touchable } from '../../../design-system';
+import { createStyles, Icon, maxFontScale, Sphere, Text, Touchable } from '../../../design-system';
 import { matchStatusQueryOptions } from '../../../services/api/matching';
 import { sessionQueryOptions } from '../../../services/api/sessions';
 import type { Schemas } from '../../../services/api/types';
@@ -58,10 +58,15 @@ function LiveSessionBar({ session }: { session: Schemas['Session'] }) {
     >
       <Sphere name={session.partnerAlias} size={SPHERE_SIZE} />
       <View style={styles.texts}>
-        <Text variant="labelSmall" numberOfLines={1}>
+        <Text variant="labelSmall" numberOfLines={1} maxFontSizeMultiplier={maxFontScale.compact}>
           {session.partnerAlias}
         </Text>
-        <Text variant="caption" color="secondary" numberOfLines={1}>
+        <Text
+          variant="caption"
+          color="secondary"
+          numberOfLines={1}
+          maxFontSizeMultiplier={maxFontScale.compact}
+        >
           {getStatusText(session)}
         </Text>
       </View>

@@ -111,6 +111,7 @@ export function EndedView({ session, onOpenSheet }: SessionViewProps) {
           variant="secondary"
           icon="flag"
           onPress={() => onOpenSheet('report')}
+          style={styles.reportButton}
         />
         <Button
           label="Search again"
@@ -141,7 +142,8 @@ const styles = StyleSheet.create({
   },
   partnerSphere: { opacity: 0.4 },
   card: { gap: spacing.md },
-  searchButton: { flexGrow: 1 },
+  reportButton: { flexGrow: 1 },
+  searchButton: { flexGrow: 4 },
   footer: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -4,6 +4,7 @@ import {
   Entrance,
   FloatingBar,
   Icon,
+  maxFontScale,
   sizes,
   spacing,
   Sphere,
@@ -33,11 +34,16 @@ export function SessionHeader({
       >
         <Sphere name={partnerAlias} size={sizes.avatarSmall} />
         <View style={styles.texts}>
-          <Text variant="label" numberOfLines={1}>
+          <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={maxFontScale.compact}>
             {partnerAlias}
           </Text>
           <Entrance key={summary} style={styles.summary}>
-            <Text variant="caption" color="secondary" numberOfLines={1}>
+            <Text
+              variant="caption"
+              color="secondary"
+              numberOfLines={1}
+              maxFontSizeMultiplier={maxFontScale.compact}
+            >
               {summary}
             </Text>
             {session.isMuted && <Icon name="bell-off" color="secondary" size={MUTED_ICON_SIZE} />}
