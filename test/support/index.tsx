@@ -66,7 +66,8 @@ async function prepareDevice({ account = buildAccount(), services }: RenderOptio
 async function waitUntilStarted(isConnectionExpected: boolean): Promise<void> {
   await waitFor(() => {
     expect(navigationRef.isReady()).toBe(true);
-    if (isConnectionExpected) expect(realtimeClient.getStatus()).toBe('connected');
+    if (isConnectionExpected && !server.faults.isUnreachable)
+      expect(realtimeClient.getStatus()).toBe('connected');
   });
 }
 

@@ -4,6 +4,7 @@ import { BubbleContent } from './BubbleContent';
 import { useChatContext } from './ChatContext';
 import { type BubbleRow, getSender, isStoredMessage } from './chatRows';
 import { FailedStatus, SendingStatus, StatusCaption } from './DeliveryStatus';
+import { DELETED_MESSAGE_TEXT } from './messageText';
 import { ReactionBadge } from './Reactions';
 import { SwipeToReply } from './SwipeToReply';
 
@@ -13,7 +14,7 @@ const MEDIA_WIDTH = 248;
 export function MessageBubble(props: BubbleRow & { isHighlighted: boolean }) {
   const { id, source, joinsPrevious, joinsNext, isHighlighted } = props;
   const styles = useStyles();
-  const { partnerName, onReply } = useChatContext();
+  const { onReply } = useChatContext();
   const isOwn = getSender(source) === 'me';
   const message = isStoredMessage(source) ? source : null;
   const rowStyle = [styles.row, isOwn && styles.ownRow, joinsNext && styles.joinedRow];
@@ -23,7 +24,7 @@ export function MessageBubble(props: BubbleRow & { isHighlighted: boolean }) {
       <View style={rowStyle}>
         <View style={[styles.bubble, styles.unsentBubble]}>
           <Text variant="bodySmall" color="secondary">
-            {isOwn ? 'You' : partnerName} unsent a message
+            {DELETED_MESSAGE_TEXT}
           </Text>
         </View>
       </View>

@@ -38,7 +38,7 @@ export function useChatScroll({
   );
   const isFollowingRef = useRef(initialIndex < 0);
   const [isLoaded, setIsLoaded] = useState(false);
-  const lastOffsetRef = useRef(0);
+  const lastScrollRef = useRef({ offset: 0, contentHeight: 0 });
   /** The newest sequence at the moment when the user left the end of the list. */
   const [departureSequence, setDepartureSequence] = useState<number | null>(null);
   const [expiredFocus, setExpiredFocus] = useState<MessageFocus | null>(null);
@@ -52,10 +52,12 @@ export function useChatScroll({
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
     const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
     const distance = contentSize.height - layoutMeasurement.height - contentOffset.y;
-    // Growing content also increases the distance; only scrolling back ends the following.
+    const { offset, contentHeight } = lastScrollRef.current;
+    lastScrollRef.current = { offset: contentOffset.y, contentHeight: contentSize.height };
+    // The list also moves itself when its content is resized, which must not end the following.
+    const isScrollingBack = contentOffset.y < offset && contentSize.height === contentHeight;
     if (distance <= FOLLOW_DISTANCE) isFollowingRef.current = !hasNewer;
-    else if (contentOffset.y < lastOffsetRef.current) isFollowingRef.current = false;
-    lastOffsetRef.current = contentOffset.y;
+    else if (isScrollingBack) isFollowingRef.current = false;
     setDepartureSequence(isFollowingRef.current ? null : (departureSequence ?? newestSequence));
   }
 

@@ -75,6 +75,8 @@ export function PagedList<Item>({
       data={items}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       onEndReached={handleEndReached}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
       onEndReachedThreshold={END_THRESHOLD_SCREEN_COUNT}
       contentContainerStyle={{ flexGrow: 1, paddingBottom: bottomInset ?? bottomOffset }}
       refreshControl={

@@ -45,7 +45,7 @@ export function InboxScreen() {
           />
         }
       />
-      <OfflineBanner message="You’re offline. These are your saved conversations." />
+      <OfflineBanner message="You’re offline. Showing saved chats." />
       <SearchField
         label="Search conversations"
         value={text}

@@ -14,7 +14,7 @@ import { useCursorList } from '../../hooks/useCursorList';
 import type { ScreenProps } from '../../navigation/types';
 import { LIMITS } from '../../services/api/limits.generated';
 import { getRecipientSource } from '../../services/api/threads';
-import { PagedList } from './components/PagedList';
+import { PersonList } from './components/PersonList';
 import { useSearchText } from './hooks/useSearchText';
 
 export function NewMessageScreen({ navigation }: ScreenProps<'NewMessage'>) {
@@ -53,10 +53,10 @@ export function NewMessageScreen({ navigation }: ScreenProps<'NewMessage'>) {
         maxLength={LIMITS.searchQueryMaxLength}
         style={styles.search}
       />
-      <PagedList
+      <PersonList
         list={list}
         keyExtractor={({ person }) => person.id}
-        renderItem={({ item: { person, isMatch } }) => (
+        renderRow={({ person, isMatch }) => (
           <PersonRow
             {...toAvatarProps(person)}
             nameAccessory={isMatch && <Tag label="Match" />}
@@ -64,7 +64,7 @@ export function NewMessageScreen({ navigation }: ScreenProps<'NewMessage'>) {
             onPress={() => navigation.replace('Thread', { userId: person.id })}
           />
         )}
-        emptyState={emptyState}
+        empty={emptyState}
       />
     </Screen>
   );

@@ -37,10 +37,7 @@ export function ThreadScreen({ route: { params }, navigation }: ScreenProps<'Thr
   return (
     <ChatLayout>
       <ThreadHeader subject={subject} onOpenMenu={() => setSheet({ type: 'menu' })} />
-      <OfflineBanner
-        message="You’re offline. You can send again once you’re back."
-        style={styles.banner}
-      />
+      <OfflineBanner message="You’re offline. Showing saved messages." style={styles.banner} />
       <QueryState
         query={subjectQuery}
         skeleton={<ThreadSkeleton />}

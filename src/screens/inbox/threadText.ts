@@ -1,31 +1,9 @@
-import {
-  differenceInCalendarDays,
-  differenceInHours,
-  differenceInMinutes,
-  format,
-  isSameYear,
-} from 'date-fns';
 import { summarizeContent } from '../../components/chat/messageText';
 import { maskOffensiveWords } from '../../components/chat/offensiveWords';
 import type { Schemas } from '../../services/api/types';
-import { getServerNow } from '../../services/realtime/serverClock';
-
-const WEEK_DAY_COUNT = 7;
 
 /** The number of characters that a search excerpt keeps before the match, at most. */
 const EXCERPT_LEAD_LENGTH = 16;
-
-/** For example "now", "2m", "3h", "Tue" or "4 Jan". */
-export function formatInboxTime(time: string): string {
-  const now = getServerNow();
-  const minuteCount = differenceInMinutes(now, time);
-  const hourCount = differenceInHours(now, time);
-  if (minuteCount < 1) return 'now';
-  if (hourCount < 1) return `${minuteCount}m`;
-  if (hourCount < 24) return `${hourCount}h`;
-  if (differenceInCalendarDays(now, time) < WEEK_DAY_COUNT) return format(time, 'EEE');
-  return format(time, isSameYear(now, time) ? 'd MMM' : 'd MMM yyyy');
-}
 
 /** A handle has no first name, so it is kept whole. */
 export function getShortName({ name, appearance }: Schemas['Person']): string {

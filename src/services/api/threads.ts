@@ -4,6 +4,7 @@ import { queryClient } from '../query/queryClient';
 import {
   findCachedThread,
   type InboxFilter,
+  refreshThread,
   removeFromInbox,
   storeThread,
   threadKeys,
@@ -78,7 +79,8 @@ export async function ensureThread(userId: string): Promise<string> {
 
 export async function updateThread(id: string, body: RequestBody<'patch', '/threads/{id}'>) {
   storeThread(await request('patch', '/threads/{id}', { params: { id }, body }));
-  if (body.isHidden) removeFromInbox(id);
+  if (body.isHidden === true) removeFromInbox(id);
+  if (body.isHidden === false) refreshThread(id);
 }
 
 export async function acceptRequest(id: string): Promise<void> {

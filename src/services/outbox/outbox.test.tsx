@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderWithProviders, server, setOffline } from '../../../test/support';
 import { THREAD_ID } from '../../../test/support/chatFactories';
 import { acknowledgeFrame, readStorage, relaunchApp } from '../../../test/support/chatScripts';
+import { buildLocalMedia, buildMediaRef } from '../../../test/support/mediaFactories';
 import { MessageList } from '../../components/chat/MessageList';
 import type { Schemas } from '../api/types';
 import { clearAuthSession } from '../auth/authSession';
@@ -172,4 +173,53 @@ test('erases waiting messages at sign-out', async () => {
   enqueueTexts(['Direct words']);
   act(clearAuthSession);
   expect(await readStorage()).not.toContain('Direct words');
+});
+
+describe('attachments', () => {
+  function enqueuePhoto(): void {
+    act(() => outbox.enqueue({ conversation: THREAD, media: buildLocalMedia() }));
+  }
+
+  test('uploads a photo before it sends the text that follows', async () => {
+    server.respond('post', '/media', buildMediaRef({ key: 'photo-key' }));
+    await renderChat();
+    enqueuePhoto();
+    enqueueTexts(['After the photo']);
+    await acknowledgeFrame(0, 1);
+    await server.waitForFrame('message.send', 1);
+    expect(server.getFrames('message.send')).toMatchObject([
+      { mediaKey: 'photo-key' },
+      { body: 'After the photo' },
+    ]);
+  });
+
+  test('does not upload again after the app is killed', async () => {
+    server.respond('post', '/media', buildMediaRef({ key: 'photo-key' }));
+    await renderChat();
+    enqueuePhoto();
+    await server.waitForFrame('message.send');
+    await relaunchApp(renderChat);
+    expect(await server.waitForFrame('message.send', 1)).toMatchObject({ mediaKey: 'photo-key' });
+    expect(server.getRequests('post', '/media')).toHaveLength(1);
+  });
+
+  test('sends the next message, and not the photo, when its upload is cancelled', async () => {
+    server.respond('post', '/media', () => new Promise(() => undefined));
+    await renderChat();
+    enqueuePhoto();
+    enqueueTexts(['After the photo']);
+    fireEvent.press(await screen.findByRole('button', { name: 'Cancel upload' }));
+    await waitFor(() => expect(getSentBodies()).toEqual(['After the photo']));
+    expect(screen.queryByRole('button', { name: 'Photo' })).toBeNull();
+  });
+
+  test('says why an upload failed and uploads again on Retry', async () => {
+    server.reject('post', '/media', 503, { code: 'storage_unavailable' });
+    await renderChat();
+    enqueuePhoto();
+    await screen.findByText(/Not sent. We couldn’t store that file/);
+    server.respond('post', '/media', buildMediaRef({ key: 'photo-key' }));
+    fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
+    expect(await server.waitForFrame('message.send')).toMatchObject({ mediaKey: 'photo-key' });
+  });
 });

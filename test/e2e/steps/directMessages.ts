@@ -1,19 +1,16 @@
 import { randomUUID } from 'node:crypto';
-import { readFile } from 'node:fs/promises';
-import path from 'node:path';
 import { expect, type Locator, type Page } from '@playwright/test';
-import samples from '../../../server/dev/media-samples/samples.json';
 import { LIMITS } from '../../../src/services/api/limits.generated';
 import type { Backend, TestUser } from '../harness';
-import { REPOSITORY_DIRECTORY } from '../harness/paths';
 import { getButton, PAIRING_DELAY_SECONDS } from './match';
+import { uploadSample } from './sampleMedia';
 
-const SAMPLE_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'server/dev/media-samples');
+const SCROLL_STEP_COUNT = 10;
 
 type MessageContent = { body?: string; mediaKey?: string; replyToId?: string };
 
 /** A member who writes through the API instead of a phone. */
-export type Sender = Awaited<ReturnType<typeof connectSender>>;
+type Sender = Awaited<ReturnType<typeof connectSender>>;
 
 export async function connectSender(user: TestUser) {
   const socket = await user.openSocket();
@@ -29,15 +26,11 @@ export async function connectSender(user: TestUser) {
     await socket.waitForEvent('message.ack');
   }
 
-  async function uploadSample(name: keyof typeof samples): Promise<MessageContent> {
-    const sample = samples[name];
-    const body = new FormData();
-    if ('waveform' in sample) body.append('waveform', sample.waveform.join(','));
-    body.append('file', new Blob([await readFile(path.join(SAMPLE_DIRECTORY, sample.fileName))]));
-    return { mediaKey: (await user.request('post', '/media', { body })).key };
+  async function sendSample(threadId: string, name: Parameters<typeof uploadSample>[1]) {
+    return sendToThread(threadId, { mediaKey: await uploadSample(user, name) });
   }
 
-  return { ...user, socket, sendToThread, sendToSession, uploadSample };
+  return { ...user, socket, sendToThread, sendToSession, sendSample };
 }
 
 export async function createNamedMember(backend: Backend, displayName: string): Promise<Sender> {
@@ -96,4 +89,17 @@ export async function openMenu(page: Page, target: Locator): Promise<void> {
 
 export function getMessageList(page: Page): Locator {
   return page.getByTestId('message-list');
+}
+
+/** Scrolls in several steps, as a finger does. A negative `distance` goes to older messages. */
+export async function scrollMessages(page: Page, distance: number): Promise<void> {
+  await getMessageList(page).hover();
+  for (let step = 0; step < SCROLL_STEP_COUNT; step += 1) {
+    await page.mouse.wheel(0, distance / SCROLL_STEP_COUNT);
+    await page.evaluate(() => new Promise(requestAnimationFrame));
+  }
+}
+
+export function getThreadRow(page: Page, partnerName: string): Locator {
+  return page.getByRole('button', { name: new RegExp(`^${partnerName}, `) });
 }

@@ -6,8 +6,10 @@ import { EmptyState, PersonRow, Text, useTabBarInset } from '../../../design-sys
 import { useCursorList } from '../../../hooks/useCursorList';
 import { getSearchSource } from '../../../services/api/threads';
 import type { Schemas } from '../../../services/api/types';
-import { formatInboxTime, getMessagePreview, getSearchExcerpt } from '../threadText';
-import { PagedList } from './PagedList';
+import { formatRelativeTime } from '../../../utils/formatRelativeTime';
+import { useMasksWords } from '../hooks/useMasksWords';
+import { getMessagePreview, getSearchExcerpt } from '../threadText';
+import { PersonList } from './PersonList';
 
 type SearchResult = Schemas['ThreadSearchResult'];
 
@@ -21,11 +23,11 @@ export function SearchResults({
   onClear: () => void;
 }) {
   return (
-    <PagedList
+    <PersonList
       list={useCursorList(getSearchSource(searchQuery))}
       keyExtractor={getResultId}
-      renderItem={({ item }) => <SearchResultRow result={item} searchQuery={searchQuery} />}
-      emptyState={
+      renderRow={(item) => <SearchResultRow result={item} searchQuery={searchQuery} />}
+      empty={
         <EmptyState
           icon="search"
           palette="muted"
@@ -47,7 +49,7 @@ const SearchResultRow = memo(function SearchResultRow({
   searchQuery: string;
 }) {
   const navigation = useNavigation();
-  const preview = getMessagePreview(message ?? thread.lastMessage, thread.isRequest);
+  const preview = getMessagePreview(message ?? thread.lastMessage, useMasksWords(thread));
   const { before, match, after } = getSearchExcerpt(preview, message ? searchQuery : '');
   const time = message?.sentAt ?? thread.lastMessageAt;
   return (
@@ -59,7 +61,7 @@ const SearchResultRow = memo(function SearchResultRow({
       }
       nameAccessory={
         <Text variant="caption" color="secondary" style={styles.time}>
-          {time && formatInboxTime(time)}
+          {time && formatRelativeTime(time)}
         </Text>
       }
       subtitle={

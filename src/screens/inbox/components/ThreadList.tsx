@@ -8,7 +8,7 @@ import type { InboxFilter } from '../../../services/threads/threadCache';
 import { useInbox } from '../hooks/useInbox';
 import { listThreadActions } from '../threadActions';
 import { InboxEmptyState } from './InboxEmptyState';
-import { PagedList } from './PagedList';
+import { PersonList } from './PersonList';
 import { getTimeText, ThreadRow } from './ThreadRow';
 
 type Thread = Schemas['Thread'];
@@ -38,10 +38,10 @@ export function ThreadList({ filter, onShowAll }: { filter: InboxFilter; onShowA
 
   return (
     <>
-      <PagedList
+      <PersonList
         list={list}
         keyExtractor={getThreadId}
-        renderItem={({ item }) => (
+        renderRow={(item) => (
           <ThreadRow
             thread={item}
             timeText={getTimeText(item)}
@@ -49,8 +49,8 @@ export function ThreadList({ filter, onShowAll }: { filter: InboxFilter; onShowA
             onOpenMenu={setMenuThread}
           />
         )}
-        ListHeaderComponent={list.items.length > 0 ? header : null}
-        emptyState={<InboxEmptyState filter={filter} onShowAll={onShowAll} />}
+        header={list.items.length > 0 ? header : undefined}
+        empty={<InboxEmptyState filter={filter} onShowAll={onShowAll} />}
         bottomInset={useTabBarInset()}
       />
       {menuThread && (
@@ -65,4 +65,6 @@ export function ThreadList({ filter, onShowAll }: { filter: InboxFilter; onShowA
   );
 }
 
-const styles = StyleSheet.create({ header: { marginVertical: spacing.sm } });
+const styles = StyleSheet.create({
+  header: { marginVertical: spacing.sm, marginHorizontal: spacing.gutter },
+});

@@ -7,6 +7,7 @@ import { ConfirmSheet, type SheetAction } from '../../../design-system';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { setReaction, unsendMessage } from '../../../services/api/threads';
 import type { Schemas } from '../../../services/api/types';
+import { useMasksWords } from '../hooks/useMasksWords';
 import { useReadMarker } from '../hooks/useReadMarker';
 import { useThreadHistory } from '../hooks/useThreadHistory';
 import { getShortName } from '../threadText';
@@ -42,6 +43,7 @@ export function ThreadMessages({
   const conversation = useMemo(() => ({ threadId }), [threadId]);
   const history = useThreadHistory(thread, focusSequence);
   const isOnline = useIsOnline();
+  const masksWords = useMasksWords(thread);
   const isOpen = thread.state === 'open';
   const isWritable = isOpen && !isRequest && isOnline;
   const [messageToUnsend, setMessageToUnsend] = useState<TextMessage | null>(null);
@@ -94,7 +96,7 @@ export function ThreadMessages({
             partnerName={getShortName(thread.partner)}
             header={header}
             hasTappableLinks={!isRequest}
-            masksOffensiveWords={isRequest}
+            masksOffensiveWords={masksWords}
             blursPhotos={isRequest}
             partnerReadSequence={thread.partnerReadSequence}
             partnerReadAt={thread.partnerReadAt}

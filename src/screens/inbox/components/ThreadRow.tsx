@@ -8,7 +8,9 @@ import { getConversationId } from '../../../services/messages/conversation';
 import { useOutboxStore } from '../../../services/outbox/outboxStore';
 import { useDraftStore } from '../../../services/threads/draftStore';
 import { isUnread } from '../../../services/threads/threadCache';
-import { formatInboxTime, getMessagePreview } from '../threadText';
+import { formatRelativeTime } from '../../../utils/formatRelativeTime';
+import { useMasksWords } from '../hooks/useMasksWords';
+import { getMessagePreview } from '../threadText';
 
 const MUTED_ICON_SIZE = 14;
 const UNREAD_DOT_SIZE = 12;
@@ -24,11 +26,12 @@ interface ThreadRowProps {
 }
 
 export function getTimeText({ lastMessageAt }: Thread): string {
-  return lastMessageAt ? formatInboxTime(lastMessageAt) : '';
+  return lastMessageAt ? formatRelativeTime(lastMessageAt) : '';
 }
 
 /** What the phone holds for the thread takes precedence over its last message. */
 function usePreview(thread: Thread) {
+  const masksWords = useMasksWords(thread);
   const draft = useDraftStore((state) => state.drafts[thread.partner.id]);
   const entry = useOutboxStore((state) =>
     state.entries.findLast(
@@ -46,7 +49,7 @@ function usePreview(thread: Thread) {
   return {
     prefix: '',
     color: 'secondary',
-    text: getMessagePreview(thread.lastMessage, thread.isRequest),
+    text: getMessagePreview(thread.lastMessage, masksWords),
   } as const;
 }
 

@@ -23,7 +23,10 @@ function getInitialPosition(thread: Schemas['Thread'], focusSequence?: number): 
   if (focusSequence !== undefined) {
     return { anchorSequence: focusSequence, focus: { sequence: focusSequence } };
   }
-  const isFirstUnreadFar = thread.unreadCount >= LIMITS.messagePageSize && onlineManager.isOnline();
+  const isFirstUnreadFar =
+    thread.unreadCount > 0 &&
+    thread.lastSequence - thread.lastReadSequence >= LIMITS.messagePageSize &&
+    onlineManager.isOnline();
   return isFirstUnreadFar
     ? { anchorSequence: thread.lastReadSequence, focus: null }
     : NEWEST_POSITION;

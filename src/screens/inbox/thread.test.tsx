@@ -1,0 +1,249 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { renderApp, server, setOffline } from '../../../test/support';
+import {
+  buildTextMessage,
+  buildTextMessages,
+  buildThread,
+  THREAD_ID,
+} from '../../../test/support/chatFactories';
+import {
+  acknowledgeFrame,
+  navigateToThread,
+  scriptHistory,
+  scriptThread,
+  sendText,
+} from '../../../test/support/chatScripts';
+import { buildMediaRef } from '../../../test/support/mediaFactories';
+import { navigationRef } from '../../navigation/navigationRef';
+import type { Schemas } from '../../services/api/types';
+import { queryClient } from '../../services/query/queryClient';
+
+const ownMessage = buildTextMessage(1, { sender: 'me', clientMessageId: 'client-1' });
+
+async function renderThread(
+  overrides: Partial<Schemas['Thread']> = {},
+  messages = [buildTextMessage(1)],
+) {
+  const lastSequence = messages.length;
+  const thread = buildThread({ lastSequence, lastReadSequence: lastSequence, ...overrides });
+  scriptThread(thread, messages);
+  await renderApp();
+  navigateToThread();
+  await screen.findByTestId('message-list');
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+  return thread;
+}
+
+async function pressButton(name: string | RegExp): Promise<void> {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+async function chooseMessageAction(messageText: string, action: string): Promise<void> {
+  fireEvent(await screen.findByText(messageText), 'longPress');
+  await pressButton(action);
+}
+
+describe('delivery', () => {
+  test('shows one message for its echo, its acknowledgement and a refetch', async () => {
+    await renderThread();
+    await sendText('Hello');
+    await acknowledgeFrame(0, 2);
+    const { clientMessageId } = await server.waitForFrame('message.send');
+    scriptHistory([
+      buildTextMessage(1),
+      buildTextMessage(2, { sender: 'me', body: 'Hello', clientMessageId }),
+      buildTextMessage(3),
+    ]);
+    await server.emit({ type: 'ready' });
+    await screen.findByText('Message 3');
+    expect(screen.getAllByText('Hello')).toHaveLength(1);
+  });
+
+  test('fetches the messages that a gap in the sequence exposes', async () => {
+    await renderThread();
+    scriptHistory(buildTextMessages(1, 3));
+    await server.emit({ type: 'dm.message', threadId: THREAD_ID, message: buildTextMessage(3) });
+    expect(await screen.findByText('Message 2')).toBeOnTheScreen();
+  });
+
+  test('removes a message that was unsent while the phone was offline', async () => {
+    await renderThread();
+    setOffline(true);
+    scriptHistory([buildTextMessage(1, { body: null, isUnsent: true })]);
+    await screen.findByText(/You’re offline/);
+    setOffline(false);
+    expect(await screen.findByText('Message deleted')).toBeOnTheScreen();
+    expect(screen.queryByText('Message 1')).toBeNull();
+  });
+
+  test('keeps a message that arrives during a refetch', async () => {
+    await renderThread();
+    const requestCount = server.getRequests('get', '/threads/{id}/messages').length;
+    let sendResponse = () => {};
+    const editedMessage = buildTextMessage(1, { reactions: { me: null, partner: '👍' } });
+    const stalePage = { items: [editedMessage], nextCursor: null, hasNewer: false };
+    server.respond(
+      'get',
+      '/threads/{id}/messages',
+      () => new Promise((resolve) => (sendResponse = () => resolve(stalePage))),
+    );
+    await server.emit({ type: 'ready' });
+    await waitFor(() =>
+      expect(server.getRequests('get', '/threads/{id}/messages')).toHaveLength(requestCount + 1),
+    );
+    await server.emit({ type: 'dm.message', threadId: THREAD_ID, message: buildTextMessage(2) });
+    sendResponse();
+    await screen.findByLabelText('Theo reacted 👍');
+    expect(screen.getByText('Message 2')).toBeOnTheScreen();
+  });
+});
+
+describe('reading', () => {
+  test('keeps the unread divider after it has marked the thread read', async () => {
+    await renderThread({ unreadCount: 2, lastReadSequence: 1 }, buildTextMessages(1, 3));
+    await waitFor(() =>
+      expect(server.getRequests('post', '/threads/{id}/read')).toMatchObject([
+        { body: { sequence: 3 } },
+      ]),
+    );
+    expect(screen.getByText('New messages')).toBeOnTheScreen();
+  });
+
+  test('does not mark a message read while another screen covers the thread', async () => {
+    await renderThread();
+    act(() => navigationRef.navigate('NewMessage'));
+    await server.emit({ type: 'dm.message', threadId: THREAD_ID, message: buildTextMessage(2) });
+    await screen.findByText('Message 2', { includeHiddenElements: true });
+    await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+    expect(server.getRequests('post', '/threads/{id}/read')).toEqual([]);
+  });
+
+  test("shows the partner's read receipt", async () => {
+    await renderThread({}, [ownMessage]);
+    await screen.findByText('Sent');
+    await server.emit({ type: 'dm.read', threadId: THREAD_ID, reader: 'partner', sequence: 1 });
+    expect(await screen.findByText(/^Read \d/)).toBeOnTheScreen();
+  });
+});
+
+describe('message actions', () => {
+  test('sends a reply with the id of the quoted message', async () => {
+    await renderThread();
+    await chooseMessageAction('Message 1', 'Reply');
+    await sendText('Agreed');
+    expect(await server.waitForFrame('message.send')).toMatchObject({
+      body: 'Agreed',
+      replyToId: 'message-1',
+    });
+    expect(screen.queryByText('Replying to Theo')).toBeNull();
+  });
+
+  test('removes a reaction that is picked again', async () => {
+    await renderThread({}, [buildTextMessage(1, { reactions: { me: '❤️', partner: null } })]);
+    server.respond('put', '/threads/{id}/messages/{messageId}/reaction', buildTextMessage(1));
+    await chooseMessageAction('Message 1', 'Remove your ❤️');
+    await waitFor(() => expect(screen.queryByLabelText('You reacted ❤️')).toBeNull());
+    expect(server.getRequests('put', '/threads/{id}/messages/{messageId}/reaction')).toMatchObject([
+      { body: { emoji: null } },
+    ]);
+  });
+
+  test('unsends after a confirmation', async () => {
+    await renderThread({}, [ownMessage]);
+    server.respond('delete', '/threads/{id}/messages/{messageId}', {
+      ...ownMessage,
+      body: null,
+      isUnsent: true,
+    });
+    await chooseMessageAction('Message 1', 'Unsend');
+    await pressButton('Unsend for both');
+    expect(await screen.findByText('Message deleted')).toBeOnTheScreen();
+  });
+
+  test("offers Report, and not Unsend, on the partner's message", async () => {
+    await renderThread();
+    fireEvent(await screen.findByText('Message 1'), 'longPress');
+    expect(screen.getByRole('button', { name: 'Report' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Unsend' })).toBeNull();
+  });
+});
+
+describe('a first message', () => {
+  const thread = buildThread({ lastMessage: null, lastSequence: 0, lastReadSequence: 0 });
+
+  async function renderNewThread(canMessage = true): Promise<void> {
+    const { partner } = thread;
+    scriptThread(thread, []);
+    server.respond('get', '/users/{id}/thread', {
+      thread: null,
+      partner,
+      canMessage,
+      myHandle: 'Amber Heron',
+    });
+    await renderApp();
+    navigateToThread({ userId: partner.id });
+  }
+
+  test('tells an anonymous user which identity they appear under', async () => {
+    await renderNewThread();
+    expect(await screen.findByText('You appear as Amber Heron')).toBeOnTheScreen();
+  });
+
+  test('creates the thread only when it is sent', async () => {
+    server.respond('post', '/threads', thread);
+    await renderNewThread();
+    await screen.findByLabelText('Message Theo');
+    expect(server.getRequests('post', '/threads')).toEqual([]);
+    await sendText('Hello');
+    expect(await server.waitForFrame('message.send')).toMatchObject({
+      threadId: THREAD_ID,
+      body: 'Hello',
+    });
+    expect(server.getRequests('post', '/threads')).toHaveLength(1);
+  });
+
+  test('stays in the composer when the policy refuses it', async () => {
+    server.reject('post', '/threads', 403, { code: 'dm_not_allowed' });
+    await renderNewThread();
+    await sendText('Hello');
+    await screen.findByText('This person isn’t taking new messages.');
+    expect(screen.getByLabelText('Message Theo')).toHaveDisplayValue('Hello');
+  });
+
+  test('has no composer when the policy disallows it', async () => {
+    await renderNewThread(false);
+    await screen.findByText('This person isn’t taking new messages.');
+    expect(screen.queryByLabelText('Message Theo')).toBeNull();
+  });
+});
+
+test('masks words, blurs photos and disables links in a request until it is accepted', async () => {
+  const thread = await renderThread({ isRequest: true }, [
+    buildTextMessage(1, { body: 'oh shit' }),
+    buildTextMessage(2, { body: 'https://example.com', media: buildMediaRef() }),
+  ]);
+  expect(await screen.findByText('oh ••••')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Show hidden photo' })).toBeOnTheScreen();
+  expect(screen.queryByRole('link')).toBeNull();
+
+  server.respond('post', '/threads/{id}/accept', { ...thread, isRequest: false });
+  await pressButton('Accept');
+  expect(await screen.findByLabelText('Message Theo')).toBeOnTheScreen();
+  expect(screen.getByRole('link')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Photo' })).toBeOnTheScreen();
+});
+
+test.each([
+  ['unavailable', 'You can’t reply to this conversation.'],
+  ['deleted', 'This account has been deleted.'],
+] as const)(
+  'becomes read-only, with no profile link, when it is %s',
+  async (state, expectedText) => {
+    const thread = await renderThread();
+    server.respond('get', '/threads/{id}', { ...thread, state });
+    await server.emit({ type: 'thread.updated', threadId: THREAD_ID });
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Message Theo')).toBeNull();
+    expect(screen.queryByRole('button', { name: /profile/ })).toBeNull();
+  },
+);
