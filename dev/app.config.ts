@@ -4,6 +4,7 @@ import type { ExpoConfig } from 'expo/config';
 const config: ExpoConfig = {
   name: 'Quindi',
   slug: 'quindi',
+  version: '1.0.0-dev',
   scheme: 'quindi',
   platforms: ['ios', 'android', 'web'],
   orientation: 'portrait',

@@ -7,11 +7,7 @@ import { LiveSessionFrame, MatchListeners, renderMatchScreens } from '../screens
 import { renderModerationScreens } from '../screens/moderation/routes';
 import { renderEditInterestsScreen } from '../screens/onboarding/routes';
 import { renderProfileScreens } from '../screens/profile/routes';
-import {
-  renderLegalScreens,
-  renderSettingsScreens,
-  SettingsListeners,
-} from '../screens/settings/routes';
+import { renderLegalScreens, renderSettingsScreens } from '../screens/settings/routes';
 import { AppStack } from './AppStack';
 import { PushListeners } from './PushListeners';
 import { Stack } from './Stack';
@@ -40,7 +36,6 @@ export function MemberNavigator() {
       </LiveSessionFrame>
       <MatchListeners />
       <PushListeners />
-      <SettingsListeners />
     </>
   );
 }

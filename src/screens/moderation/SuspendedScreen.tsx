@@ -1,25 +1,19 @@
 import { useQuery } from '@tanstack/react-query';
-import { openURL } from 'expo-linking';
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { composeEmail } from '../../components/composeEmail';
 import { LegalLink } from '../../components/LegalLink';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { DeleteAccountSheet } from '../../components/safety/DeleteAccountSheet';
 import { REPORT_REASONS } from '../../components/safety/reportReasons';
 import { useAccountGate } from '../../contexts/AccountContext';
-import { Button, EmptyState, ListRow, Screen, showToast, spacing } from '../../design-system';
+import { Button, EmptyState, ListRow, Screen, spacing } from '../../design-system';
 import { accountQueryOptions } from '../../services/api/account';
 import { signOut } from '../../services/auth/authSession';
 import { formatSuspensionEnd, getSuspensionReason } from './moderationText';
 
 /** A suspended user has no socket, so only polling notices that the suspension has ended. */
 const POLL_INTERVAL_MS = 60_000;
-
-function composeEmail(address: string): void {
-  openURL(`mailto:${address}`).catch(() =>
-    showToast({ message: `We couldn’t open a mail app. Write to ${address}.` }),
-  );
-}
 
 export function SuspendedScreen() {
   const gate = useAccountGate();

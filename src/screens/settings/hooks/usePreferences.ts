@@ -1,0 +1,48 @@
+import { useMutation, useMutationState } from '@tanstack/react-query';
+import { type Member, useMember } from '../../../contexts/AccountContext';
+import { showToast } from '../../../design-system';
+import { updateProfile, updatePublicProfile } from '../../../services/api/account';
+import { getErrorMessage } from '../../../services/api/errorMessages';
+
+type Profile = Member['profile'];
+type SwitchName = {
+  [Name in keyof Profile]: Profile[Name] extends boolean ? Name : never;
+}[keyof Profile];
+type PreferenceChanges = Partial<Pick<Profile, SwitchName | 'dmPolicy'>>;
+
+const MUTATION_KEY = ['preferences'];
+
+function savePreferences(changes: PreferenceChanges): Promise<void> {
+  return 'isAnonymous' in changes ? updatePublicProfile(changes) : updateProfile(changes);
+}
+
+/** The saved preferences with the pending changes applied, so a failed change reverts itself. */
+export function usePreferences() {
+  const { profile } = useMember();
+  const { mutate: updatePreferences } = useMutation({
+    mutationKey: MUTATION_KEY,
+    mutationFn: savePreferences,
+    // Rapid changes reach the server in order.
+    scope: { id: 'preferences' },
+    onError: (error) =>
+      showToast({ tone: 'error', message: `That change wasn’t saved. ${getErrorMessage(error)}` }),
+  });
+  const pendingChanges = useMutationState({
+    filters: { mutationKey: MUTATION_KEY, status: 'pending' },
+    select: (mutation) => mutation.state.variables as PreferenceChanges,
+  });
+  const preferences = pendingChanges.reduce<Profile>(
+    (current, changes) => ({ ...current, ...changes }),
+    profile,
+  );
+
+  /** The props that make a `ListRow` the switch of preference `name`. */
+  function getSwitchProps(name: SwitchName) {
+    return {
+      selection: { role: 'switch', isChecked: preferences[name] } as const,
+      onPress: () => updatePreferences({ [name]: !preferences[name] }),
+    };
+  }
+
+  return { preferences, updatePreferences, getSwitchProps };
+}
