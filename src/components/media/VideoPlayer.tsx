@@ -11,7 +11,7 @@ import { MediaCaption } from './MediaCaption';
 import { MediaFrame } from './MediaFrame';
 import { MediaImage } from './MediaImage';
 import { useBlur } from './useBlur';
-import { usePlaybackSlot } from './usePlaybackSlot';
+import { useMediaPlayback } from './useMediaPlayback';
 
 const PLAY_BUTTON_SIZE = 56;
 
@@ -25,7 +25,7 @@ interface VideoPlayerProps {
 /** A poster, which gets a native player only when it is tapped. */
 export function VideoPlayer({ media, isOnScreen = true, ...props }: VideoPlayerProps) {
   const styles = useStyles();
-  const { playbackId, isActive, handleError } = usePlaybackSlot(media);
+  const { playbackId, isActive, handleError } = useMediaPlayback(media);
   const { isBlurred, reveal } = useBlur(getMediaId(media), props.isBlurred);
   const duration = formatDuration(media.durationSec ?? 0);
 

@@ -18,7 +18,7 @@ import {
   usePlaybackStore,
 } from '../../services/media/playback';
 import { formatDuration } from '../../utils/formatDuration';
-import { usePlaybackSlot } from './usePlaybackSlot';
+import { useMediaPlayback } from './useMediaPlayback';
 import { VoiceScrubber } from './VoiceScrubber';
 
 const PLAY_BUTTON_SIZE = 36;
@@ -33,7 +33,7 @@ interface VoicePlayerProps {
 /** Plays a voice note. Only the active one has a native player and renders on progress. */
 export function VoicePlayer({ media, variant = 'card', onLongPress }: VoicePlayerProps) {
   const styles = useStyles();
-  const { playbackId, isActive, handleError } = usePlaybackSlot(media);
+  const { playbackId, isActive, handleError } = useMediaPlayback(media);
   const isPlaying = usePlaybackStore((state) => isActive && state.isPlaying);
   const positionSec = usePlaybackStore((state) => (isActive ? state.positionSec : 0));
   const durationSec = media.durationSec ?? 1;

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { setAudioModeAsync } from 'expo-audio';
 import { useState } from 'react';
 import { fakeMediaServices } from '../../../dev/fakes/media';
@@ -8,6 +8,7 @@ import { renderWithProviders } from '../../../test/support';
 import { ApiError } from '../../services/api/ApiError';
 import type { DeviceServices } from '../../services/device/deviceServices';
 import type { LocalMedia } from '../../services/media/localMedia';
+import { setActivePlayback } from '../../services/media/playback';
 import { MediaSourceSheet } from './MediaSourceSheet';
 import { VoiceRecorder } from './VoiceRecorder';
 
@@ -85,6 +86,15 @@ describe('voice recorder', () => {
     expect(await screen.findByRole('button', { name: 'Play voice note, 2:00' })).toBeOnTheScreen();
     expect(recorder.stop).toHaveBeenCalledTimes(1);
     expect(onCaptured).not.toHaveBeenCalled();
+  });
+
+  test('stops and keeps the recording when other audio starts', async () => {
+    await renderRecorder(3000);
+    await screen.findByRole('timer', { name: 'Recording, 0:03' });
+
+    act(() => setActivePlayback('video'));
+
+    expect(await screen.findByRole('button', { name: 'Play voice note, 0:03' })).toBeOnTheScreen();
   });
 
   test.each(['Stop recording', 'Discard voice note'])(

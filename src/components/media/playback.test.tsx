@@ -6,7 +6,7 @@ import { renderWithProviders, server } from '../../../test/support';
 import { buildMediaRef } from '../../../test/support/mediaFactories';
 import { MediaAttachment } from './MediaAttachment';
 
-interface MockPlayer extends Record<'play' | 'pause' | 'remove' | 'seekTo', jest.Mock> {
+interface MockPlayer extends Record<'play' | 'pause' | 'release' | 'seekTo', jest.Mock> {
   setPlaybackRate: jest.Mock;
   addListener: jest.Mock<unknown, [string, (status: Partial<AudioStatus>) => void]>;
 }
@@ -54,7 +54,7 @@ test('stops the playing voice note when another starts', async () => {
 
   expect(await screen.findByRole('button', { name: 'Pause voice note, 0:09' })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Play voice note, 0:24' })).toBeOnTheScreen();
-  expect(getAudioPlayer(0).remove).toHaveBeenCalled();
+  expect(getAudioPlayer(0).release).toHaveBeenCalled();
 });
 
 test('stops the playing voice note when a video starts', async () => {
@@ -63,7 +63,7 @@ test('stops the playing voice note when a video starts', async () => {
 
   await pressButton('Play video, 0:06');
 
-  expect(getAudioPlayer(0).remove).toHaveBeenCalled();
+  expect(getAudioPlayer(0).release).toHaveBeenCalled();
 });
 
 test('stops a voice note whose row goes away', async () => {
@@ -72,7 +72,7 @@ test('stops a voice note whose row goes away', async () => {
 
   screen.rerender(<></>);
 
-  expect(getAudioPlayer(0).remove).toHaveBeenCalled();
+  expect(getAudioPlayer(0).release).toHaveBeenCalled();
 });
 
 test('offers Play again when a voice note ends', async () => {

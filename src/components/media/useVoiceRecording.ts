@@ -11,6 +11,7 @@ import {
 import { setActivePlayback } from '../../services/media/playback';
 import { convertDecibelsToLevel, resampleLevels } from '../../services/media/waveform';
 import { usePermissionCheck } from './usePermissionCheck';
+import { usePlaybackSlot } from './usePlaybackSlot';
 
 const METER_INTERVAL_MS = 100;
 
@@ -27,11 +28,15 @@ interface RecordingCallbacks {
   onClose: () => void;
 }
 
-/** Records from mount. Unmounting discards whatever has not been confirmed. */
+/**
+ * Records from mount until the limit, other playback or a change of screen. Unmounting discards
+ * whatever has not been confirmed.
+ */
 export function useVoiceRecording({ onConfirm, onClose }: RecordingCallbacks) {
   const { useVoiceRecorder } = useDeviceServices();
   const recorder = useVoiceRecorder();
   const checkPermissions = usePermissionCheck();
+  const { playbackId, isActive } = usePlaybackSlot('recording');
   const [state, setState] = useState<RecordingState>({ phase: 'starting' });
   const [meter, setMeter] = useState<Meter>({ seconds: 0, levels: [] });
   const isMountedRef = useRef(false);
@@ -47,7 +52,7 @@ export function useVoiceRecording({ onConfirm, onClose }: RecordingCallbacks) {
   async function startRecording() {
     if (!(await checkPermissions('microphone'))) return onClose();
     if (!isMountedRef.current) return;
-    setActivePlayback(null);
+    setActivePlayback(playbackId);
     await setAudioMode('recording');
     await recorder.prepareToRecordAsync();
     recorder.record();
@@ -92,10 +97,14 @@ export function useVoiceRecording({ onConfirm, onClose }: RecordingCallbacks) {
 
   const sampleMeter = useEffectEvent(() => {
     const { durationMillis, metering } = recorder.getStatus();
-    const seconds = Math.min(durationMillis / 1000, LIMITS.voiceMaxSeconds);
+    // iOS reports a duration of 0 once it has stopped the recorder for other audio.
+    const seconds = Math.min(
+      Math.max(meter.seconds, durationMillis / 1000),
+      LIMITS.voiceMaxSeconds,
+    );
     const nextMeter = { seconds, levels: [...meter.levels, convertDecibelsToLevel(metering)] };
     setMeter(nextMeter);
-    if (seconds < LIMITS.voiceMaxSeconds) return false;
+    if (isActive && seconds < LIMITS.voiceMaxSeconds) return false;
     haptics.warning();
     stopRecording(nextMeter).catch(handleFailure);
     return true;
@@ -104,8 +113,8 @@ export function useVoiceRecording({ onConfirm, onClose }: RecordingCallbacks) {
   useEffect(() => {
     if (!isRecording) return;
     const timer = setInterval(() => {
-      const hasReachedLimit = sampleMeter();
-      if (hasReachedLimit) clearInterval(timer);
+      const hasStopped = sampleMeter();
+      if (hasStopped) clearInterval(timer);
     }, METER_INTERVAL_MS);
     return () => clearInterval(timer);
   }, [isRecording]);

@@ -47,13 +47,14 @@ export function useZoomGesture(options: ZoomOptions) {
   }
 
   /** Animates to `nextScale` and to the nearest offsets that leave no gap at an edge. */
-  function settleAt(nextScale: number, offsets = { x: offsetX.get(), y: offsetY.get() }) {
+  function settleAt(nextScale: number, offsets?: { x: number; y: number }) {
     'worklet';
+    const { x, y } = offsets ?? { x: offsetX.get(), y: offsetY.get() };
     const maxX = Math.max(0, (photoWidth * nextScale - width) / 2);
     const maxY = Math.max(0, ((photoWidth / aspectRatio) * nextScale - height) / 2);
     scale.set(withTiming(nextScale, TIMING));
-    offsetX.set(withTiming(clamp(offsets.x, -maxX, maxX), TIMING));
-    offsetY.set(withTiming(clamp(offsets.y, -maxY, maxY), TIMING));
+    offsetX.set(withTiming(clamp(x, -maxX, maxX), TIMING));
+    offsetY.set(withTiming(clamp(y, -maxY, maxY), TIMING));
     dismissProgress.set(withTiming(0, TIMING));
     scheduleOnRN(onZoomChange, nextScale > 1);
   }

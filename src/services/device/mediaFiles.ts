@@ -30,7 +30,7 @@ export const mediaFiles: MediaFiles = {
   },
   getUri: (fileName) => getFile(fileName).uri,
   appendToForm(form, fieldName, fileName) {
-    // React Native streams a part with a `uri` from disk, which the DOM types do not describe.
+    // React Native reads a part with a `uri` from disk, which the DOM types do not describe.
     const part = { uri: getFile(fileName).uri, name: fileName, type: 'application/octet-stream' };
     form.append(fieldName, part as unknown as Blob);
     return Promise.resolve();

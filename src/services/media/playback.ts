@@ -6,7 +6,7 @@ const STATUS_INTERVAL_MS = 100;
 const PLAYBACK_RATES = [1, 1.5, 2] as const;
 
 interface PlaybackState {
-  /** The one voice note or video that may make sound. */
+  /** The one voice note, video or recorder that may use the device's audio. */
   activeId: string | null;
   isPlaying: boolean;
   positionSec: number;
@@ -24,8 +24,9 @@ let voice: { player: AudioPlayer; subscription: { remove: () => void } } | null 
 /** Stops whatever is active, and makes `activeId` the active one. */
 export function setActivePlayback(activeId: string | null): void {
   voice?.subscription.remove();
-  voice?.player.pause();
+  // No pause(): on iOS it deactivates the audio session 100 ms later, silencing what starts next.
   voice?.player.remove();
+  voice?.player.release();
   voice = null;
   usePlaybackStore.setState({ ...IDLE_STATE, activeId });
 }

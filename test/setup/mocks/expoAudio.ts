@@ -3,6 +3,7 @@ function createPlayer() {
     play: jest.fn(),
     pause: jest.fn(),
     remove: jest.fn(),
+    release: jest.fn(),
     seekTo: jest.fn(() => Promise.resolve()),
     setPlaybackRate: jest.fn(),
     addListener: jest.fn(() => ({ remove: jest.fn() })),
