@@ -162,7 +162,9 @@ test('thread', async ({ backend, openApp }) => {
   await capture(page, 'thread');
 
   await scrollMessages(page, -2_000);
-  await theo.sendToThread(threadId, 'Friday works. Menu: https://example.com/ramen');
+  // The link leads to the test's own server.
+  await theo.sendToThread(threadId, `The menu: ${backend.url}/ramen`);
+  await theo.sendToThread(threadId, 'Friday works. Seven?');
   await capture(page, 'thread-transcript');
   await getButton(page, /^Jump to newest/).click();
   await capture(page, 'thread-link');
@@ -227,7 +229,7 @@ test('first message, request and deleted user', async ({ backend, openApp }) => 
   const senderPage = await openApp(kit, { path: `/threads?userId=${mara.id}` });
   await expect(getComposer(senderPage)).toBeVisible();
   await capture(senderPage, 'thread-new');
-  await sendMessage(senderPage, 'Holy shit, your photos are good. Mine are at www.example.com');
+  await sendMessage(senderPage, `Holy shit, your photos are good. Mine are at ${backend.url}/kit`);
   await expect(senderPage.getByText('Sent', { exact: true })).toBeVisible();
 
   const { id: threadId } = await kit.request('post', '/threads', { body: { userId: mara.id } });

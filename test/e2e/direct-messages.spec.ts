@@ -65,7 +65,7 @@ test('two people follow, write, share media, reply, react, unsend, read and bloc
     await openMenu(anaPage, anaList.getByText('Wrong chat'));
     await getButton(anaPage, 'Unsend').click();
     await getButton(anaPage, 'Unsend for both').click();
-    await expect(benList.getByText('Message deleted')).toBeVisible();
+    await expect(benList.getByText('Message removed')).toBeVisible();
     await expect(benList.getByText('Wrong chat')).toBeHidden();
   });
 

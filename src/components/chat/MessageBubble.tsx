@@ -4,7 +4,7 @@ import { BubbleContent } from './BubbleContent';
 import { useChatContext } from './ChatContext';
 import { type BubbleRow, getSender, isStoredMessage } from './chatRows';
 import { FailedStatus, SendingStatus, StatusCaption } from './DeliveryStatus';
-import { DELETED_MESSAGE_TEXT } from './messageText';
+import { REMOVED_MESSAGE_TEXT } from './messageText';
 import { ReactionBadge } from './Reactions';
 import { SwipeToReply } from './SwipeToReply';
 
@@ -12,19 +12,19 @@ const JOINED_CORNER_RADIUS = 6;
 const MEDIA_WIDTH = 248;
 
 export function MessageBubble(props: BubbleRow & { isHighlighted: boolean }) {
-  const { id, source, joinsPrevious, joinsNext, isHighlighted } = props;
+  const { id, source, joinsPrevious, joinsNext, removedCount, isHighlighted } = props;
   const styles = useStyles();
   const { onReply } = useChatContext();
   const isOwn = getSender(source) === 'me';
   const message = isStoredMessage(source) ? source : null;
   const rowStyle = [styles.row, isOwn && styles.ownRow, joinsNext && styles.joinedRow];
 
-  if (message?.isUnsent) {
+  if (removedCount > 0) {
     return (
       <View style={rowStyle}>
         <View style={[styles.bubble, styles.unsentBubble]}>
           <Text variant="bodySmall" color="secondary">
-            {DELETED_MESSAGE_TEXT}
+            {removedCount === 1 ? REMOVED_MESSAGE_TEXT : `${removedCount} messages removed`}
           </Text>
         </View>
       </View>
@@ -33,13 +33,14 @@ export function MessageBubble(props: BubbleRow & { isHighlighted: boolean }) {
 
   // Dragging a voice note scrubs it.
   const isSwipeable = message && onReply && message.media?.type !== 'voice';
+  const isPhoto = source.media?.type === 'photo';
   const bubbleStyle = [
     styles.bubble,
     isOwn && styles.ownBubble,
     source.media && styles.mediaBubble,
-    source.media?.type === 'photo' && styles.photoBubble,
-    joinsPrevious && (isOwn ? styles.joinedTopRight : styles.joinedTopLeft),
-    joinsNext && (isOwn ? styles.joinedBottomRight : styles.joinedBottomLeft),
+    isPhoto && styles.photoBubble,
+    joinsPrevious && !isPhoto && (isOwn ? styles.joinedTopRight : styles.joinedTopLeft),
+    joinsNext && !isPhoto && (isOwn ? styles.joinedBottomRight : styles.joinedBottomLeft),
     isHighlighted && styles.highlightedBubble,
   ];
   return (

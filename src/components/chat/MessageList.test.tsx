@@ -77,6 +77,13 @@ test.each([
   expect(screen.queryAllByRole('link')).toHaveLength(linkCount);
 });
 
+test('opens the menu, and not the link, at a long press on a link', async () => {
+  const messages = [buildTextMessage(1, { body: 'https://example.com' })];
+  await renderWithProviders(<Chat hasTappableLinks messages={messages} />);
+  fireEvent(await screen.findByRole('link'), 'longPress');
+  expect(screen.getByRole('button', { name: 'Copy' })).toBeOnTheScreen();
+});
+
 test('copies a message from its long-press menu', async () => {
   await renderWithProviders(<Chat messages={[buildTextMessage(1)]} />);
   fireEvent(await screen.findByText('Message 1'), 'longPress');

@@ -79,7 +79,7 @@ export function MessageList(props: MessageListProps) {
           .length;
 
   function renderRow({ item }: { item: ChatRow }) {
-    if (item.type === 'header') return header ?? null;
+    if (item.type === 'header') return <View style={styles.header}>{header}</View>;
     const isHighlighted =
       highlightedSequence !== null && getRowSequence(item) === highlightedSequence;
     return <ChatRowView {...item} isHighlighted={isHighlighted} />;
@@ -132,6 +132,8 @@ export function MessageList(props: MessageListProps) {
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
-  content: { paddingHorizontal: spacing.gutter, paddingTop: spacing.md },
+  content: { paddingHorizontal: spacing.gutter },
+  // Padding on the content would show part of a loading row, which would then anchor the scroll.
+  header: { paddingTop: spacing.md },
   spinner: { position: 'absolute', top: spacing.md, alignSelf: 'center', pointerEvents: 'none' },
 });

@@ -46,3 +46,14 @@ test('orders by sequence even when the times disagree', () => {
   const rows = buildChatRows(messages, [], { ...OPTIONS, hasTimeSeparators: false });
   expect(rows.map((row) => row.id)).toEqual(['message-1', 'message-2']);
 });
+
+test("collapses a run of one sender's removed messages into one row", () => {
+  const messages = [1, 2, 3].map((sequence) =>
+    buildTextMessage(sequence, { body: null, isUnsent: true }),
+  );
+  const rows = buildChatRows([...messages, buildTextMessage(4)], [], {
+    ...OPTIONS,
+    hasTimeSeparators: false,
+  });
+  expect(rows).toMatchObject([{ removedCount: 3 }, { removedCount: 0 }]);
+});

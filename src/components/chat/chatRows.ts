@@ -15,6 +15,8 @@ export interface BubbleRow {
   source: BubbleSource;
   joinsPrevious: boolean;
   joinsNext: boolean;
+  /** The number of consecutive removed messages that the row stands for; 0 for any other. */
+  removedCount: number;
   /** Set on the newest bubble when it is the user's own. */
   receiptText: string | null;
 }
@@ -53,14 +55,20 @@ export function getRowSequence(row: ChatRow): number | null {
 }
 
 function createRow(source: Schemas['Message'] | OutboxEntry): ChatRow {
-  const layout = { joinsPrevious: false, joinsNext: false, receiptText: null };
+  const layout = { joinsPrevious: false, joinsNext: false, removedCount: 0, receiptText: null };
   if (!isStoredMessage(source)) {
     return { type: 'bubble', id: source.clientMessageId, source, ...layout };
   }
   switch (source.kind) {
     case 'text':
       // An echo and its stored message share an id, so the acknowledgement remounts nothing.
-      return { type: 'bubble', id: source.clientMessageId ?? source.id, source, ...layout };
+      return {
+        type: 'bubble',
+        id: source.clientMessageId ?? source.id,
+        source,
+        ...layout,
+        removedCount: source.isUnsent ? 1 : 0,
+      };
     case 'icebreaker':
       return { type: 'icebreaker', id: source.id, source };
     case 'reveal':
@@ -72,6 +80,18 @@ function getReceiptText(source: BubbleSource, { readSequence, readText }: RowOpt
   if (!isStoredMessage(source)) return source.delivery.status === 'sent' ? 'Sent' : null;
   if (source.sender !== 'me' || source.isUnsent) return null;
   return readSequence !== null && readSequence >= source.sequence ? readText : 'Sent';
+}
+
+/** Groups `row` with the `previous` one, the last of `rows`. If both are removed, `row` replaces it. */
+function joinBubbles(rows: ChatRow[], previous: BubbleRow, row: BubbleRow, elapsedMs: number) {
+  if (getSender(previous.source) !== getSender(row.source)) return;
+  if (previous.removedCount > 0 && row.removedCount > 0) {
+    row.removedCount += previous.removedCount;
+    rows.pop();
+  } else if (elapsedMs < GROUP_INTERVAL_MS) {
+    previous.joinsNext = true;
+    row.joinsPrevious = true;
+  }
 }
 
 /** Lays out the ascending `messages`, followed by the outbox entries that they do not contain. */
@@ -104,10 +124,8 @@ export function buildChatRows(
       rows.push({ type: 'unread', id: 'unread' });
     }
     if (row.type === 'bubble') {
-      if (newestBubble && newestBubble === rows.at(-1) && elapsedMs < GROUP_INTERVAL_MS) {
-        row.joinsPrevious = getSender(newestBubble.source) === getSender(row.source);
-        newestBubble.joinsNext = row.joinsPrevious;
-      }
+      if (newestBubble && newestBubble === rows.at(-1))
+        joinBubbles(rows, newestBubble, row, elapsedMs);
       newestBubble = row;
     }
     rows.push(row);

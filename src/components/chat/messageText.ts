@@ -5,7 +5,7 @@ import { formatDuration } from '../../utils/formatDuration';
 import type { BubbleSource } from './chatRows';
 
 /** Also stands for a message that a moderator or an account deletion removed. */
-export const DELETED_MESSAGE_TEXT = 'Message deleted';
+export const REMOVED_MESSAGE_TEXT = 'Message removed';
 
 const WEEK_DAY_COUNT = 7;
 const MEDIA_LABELS = { photo: 'Photo', video: 'Video', voice: 'Voice note' } as const;
@@ -32,7 +32,7 @@ type MessageSummary = Pick<Schemas['ReplyPreview'], 'body' | 'mediaType' | 'isUn
 
 /** The one-line form of a message, for a quote, a preview or a screen reader. */
 export function summarizeMessage({ body, mediaType, isUnsent }: MessageSummary): string {
-  if (isUnsent) return DELETED_MESSAGE_TEXT;
+  if (isUnsent) return REMOVED_MESSAGE_TEXT;
   return body ?? (mediaType ? MEDIA_LABELS[mediaType] : '');
 }
 

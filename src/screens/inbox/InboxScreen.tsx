@@ -14,7 +14,7 @@ import {
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { LIMITS } from '../../services/api/limits.generated';
 import { unreadSummaryOptions } from '../../services/api/threads';
-import type { InboxFilter } from '../../services/threads/threadCache';
+import { type InboxFilter, seedInboxFilter } from '../../services/threads/threadCache';
 import { SearchResults } from './components/SearchResults';
 import { ThreadList } from './components/ThreadList';
 import { useSearchText } from './hooks/useSearchText';
@@ -31,6 +31,11 @@ export function InboxScreen() {
     { value: 'unread', label: 'Unread' },
     { value: 'requests', label: requestCount > 0 ? `Requests · ${requestCount}` : 'Requests' },
   ] as const;
+
+  function selectFilter(nextFilter: InboxFilter): void {
+    seedInboxFilter(nextFilter);
+    setFilter(nextFilter);
+  }
 
   return (
     <Screen edges={['top']}>
@@ -55,7 +60,7 @@ export function InboxScreen() {
       />
       {searchQuery === '' ? (
         <>
-          <FilterChipRow options={filterOptions} value={filter} onChange={setFilter} />
+          <FilterChipRow options={filterOptions} value={filter} onChange={selectFilter} />
           <ThreadList key={filter} filter={filter} onShowAll={() => setFilter('all')} />
         </>
       ) : (

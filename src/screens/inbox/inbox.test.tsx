@@ -159,6 +159,15 @@ test('offline, shows saved threads and their recent messages read-only, with a b
   expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
 });
 
+test('offline, filters the saved threads', async () => {
+  await renderInbox([theo, { ...priya, origin: 'match' }]);
+  await findRow('Theo Lindqvist');
+  setOffline(true);
+  fireEvent.press(screen.getByRole('radio', { name: 'Matches' }));
+  expect(await findRow('Priya Nair, match')).toBeOnTheScreen();
+  expect(screen.queryByText('Theo Lindqvist')).toBeNull();
+});
+
 test('with 1,000 threads, a new message renders only the row of its thread', async () => {
   const renderedIds = new Set<string>();
   // Only a row's render reads the name of its partner.

@@ -72,7 +72,7 @@ describe('delivery', () => {
     scriptHistory([buildTextMessage(1, { body: null, isUnsent: true })]);
     await screen.findByText(/You’re offline/);
     setOffline(false);
-    expect(await screen.findByText('Message deleted')).toBeOnTheScreen();
+    expect(await screen.findByText('Message removed')).toBeOnTheScreen();
     expect(screen.queryByText('Message 1')).toBeNull();
   });
 
@@ -157,7 +157,7 @@ describe('message actions', () => {
     });
     await chooseMessageAction('Message 1', 'Unsend');
     await pressButton('Unsend for both');
-    expect(await screen.findByText('Message deleted')).toBeOnTheScreen();
+    expect(await screen.findByText('Message removed')).toBeOnTheScreen();
   });
 
   test("offers Report, and not Unsend, on the partner's message", async () => {

@@ -80,6 +80,17 @@ function updateInbox(
   }
 }
 
+/** Fills a list that was never fetched from the All list, so that it also shows offline. */
+export function seedInboxFilter(filter: InboxFilter): void {
+  const allPages = queryClient.getQueryData<CursorListData<Thread>>(threadKeys.list('all'))?.pages;
+  const items = allPages?.flatMap((page) => page.items).filter(INBOX_FILTERS[filter]) ?? [];
+  if (items.length === 0 || queryClient.getQueryData(threadKeys.list(filter))) return;
+  queryClient.setQueryData<CursorListData<Thread>>(threadKeys.list(filter), {
+    pages: [{ items, nextCursor: null }],
+    pageParams: [null],
+  });
+}
+
 export function removeFromInbox(threadId: string): void {
   updateInbox((threads) => threads.filter(({ id }) => id !== threadId));
 }
