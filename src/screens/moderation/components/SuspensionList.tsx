@@ -14,7 +14,6 @@ import {
   PersonRowSkeleton,
   showToast,
   spacing,
-  Tag,
 } from '../../../design-system';
 import { useCursorList } from '../../../hooks/useCursorList';
 import { liftSuspension, suspensionListSource } from '../../../services/api/moderation';
@@ -75,17 +74,12 @@ const SuspensionRow = memo(function SuspensionRow({
   suspension: Schemas['SuspendedUser'];
   onLift: (person: Person) => void;
 }) {
+  const duration = endsAt ? `Until ${format(endsAt, 'd MMM')}` : 'Permanent';
   return (
     <View style={styles.gutter}>
       <PersonRow
         {...toAvatarProps(person)}
-        nameAccessory={
-          <Tag
-            label={endsAt ? `Until ${format(endsAt, 'd MMM')}` : 'Permanent'}
-            pastel={endsAt ? 'orange' : 'pink'}
-          />
-        }
-        subtitle={REPORT_REASONS[getSuspensionReason(reason)].label}
+        subtitle={`${duration} · ${REPORT_REASONS[getSuspensionReason(reason)].label}`}
         trailing={
           <Button
             label="Lift"

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { showErrorToast } from '../../../components/showErrorToast';
 import { showToast } from '../../../design-system';
 import { resolveReport } from '../../../services/api/moderation';
@@ -13,13 +13,17 @@ export function useReportResolution(reportId: string, onResolved: () => void) {
   const [selectedAction, selectAction] = useState<ReportAction | null>(null);
   const resolving = useMutation({
     mutationFn: (action: ReportAction) => resolveReport(reportId, action),
-    onSuccess: (_, action) => {
-      showToast({ tone: 'success', message: `${ACTION_TEXTS[action].outcome}.` });
-      onResolved();
-    },
+    onSuccess: (_, action) =>
+      showToast({ tone: 'success', message: `${ACTION_TEXTS[action].outcome}.` }),
     onError: showErrorToast,
     onSettled: () => selectAction(null),
   });
+
+  // An effect runs after the queue has rendered without the report, so its row never reappears.
+  useEffect(() => {
+    if (resolving.isSuccess) onResolved();
+  }, [resolving.isSuccess, onResolved]);
+
   return {
     selectedAction,
     selectAction,
