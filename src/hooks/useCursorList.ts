@@ -9,8 +9,14 @@ export function useCursorList<Item>(source: CursorListSource<Item>) {
   // Background refetches must not show the pull-to-refresh spinner.
   const [isRefreshing, setIsRefreshing] = useState(false);
 
+  async function fetchNextPage(): Promise<void> {
+    // A page request would only join a running refetch, and a list reports each end only once.
+    const current = query.isRefetching ? await query.refetch({ cancelRefetch: false }) : query;
+    if (current.data?.pages.at(-1)?.nextCursor) await query.fetchNextPage({ cancelRefetch: false });
+  }
+
   function loadMore(): void {
-    if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
+    void fetchNextPage();
   }
 
   function refresh(): void {

@@ -33,6 +33,7 @@ export function TabNavigator() {
 
 function FloatingTabBar({ state, navigation }: BottomTabBarProps) {
   const unreadCount = useUnreadCount();
+  const activeKey = state.routeNames[state.index] ?? 'Match';
   const items = TABS.map(({ name, icon }) => ({
     key: name,
     label: name,
@@ -50,7 +51,8 @@ function FloatingTabBar({ state, navigation }: BottomTabBarProps) {
   return (
     <TabBar<string>
       items={items}
-      activeKey={state.routeNames[state.index] ?? 'Match'}
+      activeKey={activeKey}
+      hasBackdrop={activeKey !== 'Match'}
       onSelect={selectTab}
     />
   );
