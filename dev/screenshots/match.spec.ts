@@ -180,6 +180,11 @@ test('connection', async ({ openApp, backend }) => {
   await capture(page, 'reconnecting');
   await expect(getButton(page, 'Retry')).toBeVisible({ timeout: RECONNECT_FAILURE_TIMEOUT_MS });
   await capture(page, 'connection-failed');
+
+  await backend.advanceClock(LIMITS.sessionDurationSeconds);
+  await setOffline(page, false);
+  await expect(page.getByText(/^Not sent/)).toBeInViewport();
+  await capture(page, 'message-not-sent', 1000);
 });
 
 test('time warnings and a declined reveal', async ({ openApp, backend }) => {
@@ -189,6 +194,7 @@ test('time warnings and a declined reveal', async ({ openApp, backend }) => {
 
   await backend.advanceClock(LIMITS.sessionDurationSeconds - 120);
   await partner.send('Two minutes already?');
+  await expect(page.getByText('Two minutes already?')).toBeInViewport();
   await capture(page, 'warning-two-minutes');
   await backend.advanceClock(88);
   await partner.send('I can’t believe that was fifteen minutes');
