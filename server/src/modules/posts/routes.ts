@@ -5,35 +5,33 @@ import { listFeed, listInterestPosts, listUserPosts } from './lists.js';
 import { postInputSchema, postPageSchema, postSchema } from './schemas.js';
 import { createPost, deletePost } from './service.js';
 
+const listContract = {
+  method: 'get',
+  access: 'member',
+  query: pageQuerySchema,
+  result: postPageSchema,
+} as const;
+
 export const postRoutes = [
   defineRoute({
-    method: 'get',
+    ...listContract,
     path: '/feed',
     summary: "List the caller's posts and those of their interests and followees, newest first",
-    access: 'member',
-    query: pageQuerySchema,
-    result: postPageSchema,
     handle: ({ context, viewer, query }) => listFeed(context, viewer.id, query.cursor),
   }),
   defineRoute({
-    method: 'get',
+    ...listContract,
     path: '/users/{id}/posts',
     summary: "List a user's posts, newest first",
-    access: 'member',
     params: idParamsSchema,
-    query: pageQuerySchema,
-    result: postPageSchema,
     handle: ({ context, viewer, params, query }) =>
       listUserPosts(context, viewer.id, params.id, query.cursor),
   }),
   defineRoute({
-    method: 'get',
+    ...listContract,
     path: '/interests/{id}/posts',
     summary: 'List the posts tagged with an interest, newest first',
-    access: 'member',
     params: idParamsSchema,
-    query: pageQuerySchema,
-    result: postPageSchema,
     handle: ({ context, viewer, params, query }) =>
       listInterestPosts(context, viewer.id, params.id, query.cursor),
   }),

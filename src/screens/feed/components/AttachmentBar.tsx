@@ -92,5 +92,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     columnGap: spacing.sm,
+    paddingHorizontal: spacing.xs,
   },
 });

@@ -42,7 +42,7 @@ export function InterestTags({ selectedIds, error }: InterestTagsProps) {
     <View style={styles.section}>
       <SectionHeading
         title="What’s it about?"
-        detail={`Pick ${LIMITS.postInterestMinCount} to ${LIMITS.postInterestMaxCount}`}
+        detail={`Pick ${LIMITS.postInterestMinCount}–${LIMITS.postInterestMaxCount}`}
       />
       {error && (
         <Text role="alert" aria-live="polite" variant="caption" color="danger">

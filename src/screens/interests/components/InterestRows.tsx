@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
   IconTile,
   interestCategories,
+  maxFontScale,
   sizes,
   spacing,
   Text,
@@ -15,6 +16,8 @@ import { JoinButton } from './JoinButton';
 /** Interests with their member counts, each a link to its page with a Join button. */
 export function InterestRows({ interests }: { interests: readonly Schemas['CatalogInterest'][] }) {
   const navigation = useNavigation();
+  // Large text needs the width of the decorative tile.
+  const hasTile = useWindowDimensions().fontScale <= maxFontScale.compact;
   return (
     <View>
       {interests.map((interest) => {
@@ -28,7 +31,7 @@ export function InterestRows({ interests }: { interests: readonly Schemas['Catal
               onPress={() => navigation.navigate('Interest', { interestId: interest.id })}
               style={[styles.row, styles.link]}
             >
-              <IconTile icon={icon} pastel={pastel} size={sizes.touchTarget} />
+              {hasTile && <IconTile icon={icon} pastel={pastel} size={sizes.touchTarget} />}
               <View style={styles.texts}>
                 <Text variant="label">{interest.name}</Text>
                 <Text variant="bodySmall" color="secondary">
