@@ -9,15 +9,13 @@ import {
   test,
   type TestUser,
 } from '../../test/e2e/harness';
-import {
-  createFollowThread,
-  createNamedMember,
-  type Sender,
-} from '../../test/e2e/steps/directMessages';
+import { createFollowThread, createNamedMember } from '../../test/e2e/steps/directMessages';
 import { PAIRING_DELAY_SECONDS } from '../../test/e2e/steps/match';
 import { pressButton } from '../../test/e2e/steps/safety';
 import { uploadSample } from '../../test/e2e/steps/sampleMedia';
 import { capture } from './capture';
+
+type Sender = Awaited<ReturnType<typeof createNamedMember>>;
 
 const SERVER_ERROR = {
   status: 500,

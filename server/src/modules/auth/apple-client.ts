@@ -4,7 +4,7 @@ import { addSeconds, type Clock } from '../../clock.js';
 import type { Config } from '../../config.js';
 import { ApiError } from '../../errors.js';
 
-export const APPLE_ORIGIN = 'https://appleid.apple.com';
+const APPLE_ORIGIN = 'https://appleid.apple.com';
 
 const REQUEST_TIMEOUT_MS = 5000;
 const CLIENT_SECRET_LIFETIME_SECONDS = 300;
