@@ -25,7 +25,7 @@ export function AppProviders({
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
           <ThemeProvider preference={themePreference}>
-            <ErrorBoundary onError={console.error}>
+            <ErrorBoundary onError={services.reportError}>
               <DeviceServicesContext value={services}>
                 <StartedProviders>{children}</StartedProviders>
               </DeviceServicesContext>

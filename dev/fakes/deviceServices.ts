@@ -10,6 +10,7 @@ export function createFakeDeviceServices(apiBaseUrl: string): DeviceServices {
     appleSignIn: fakeAppleSignIn,
     getApiBaseUrl: () => apiBaseUrl,
     pushNotifications: createFakePushNotifications(),
+    reportError: (error) => console.error(error),
     tokenStore: fakeTokenStore,
     ...fakeMediaServices,
   };

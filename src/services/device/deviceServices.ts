@@ -2,6 +2,7 @@ import { getApiBaseUrl } from './apiBaseUrl';
 import { appleSignIn } from './appleSignIn';
 import { pushNotifications } from './pushNotifications';
 import { CameraPreview } from './CameraPreview';
+import { reportError } from './crashReporter';
 import { mediaFiles } from './mediaFiles';
 import { usePermissionRequests } from './mediaPermissions';
 import { pickMedia } from './mediaPicker';
@@ -14,6 +15,7 @@ export const nativeDeviceServices = {
   appleSignIn,
   getApiBaseUrl,
   pushNotifications,
+  reportError,
   tokenStore,
   CameraPreview,
   mediaFiles,
