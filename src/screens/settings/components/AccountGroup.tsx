@@ -28,9 +28,9 @@ export function AccountGroup() {
       <ConfirmSheet
         isOpen={openSheet === 'signOut'}
         onClose={closeSheet}
-        title="Sign out?"
+        title="Sign out of Quindi?"
         message="Your account stays as it is. Drafts and messages that haven’t been sent yet are removed from this phone."
-        confirmLabel="Sign out"
+        confirmLabel="Yes, sign out"
         cancelLabel="Stay signed in"
         onConfirm={() => void signOut()}
       />
