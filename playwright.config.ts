@@ -16,7 +16,11 @@ export default defineConfig({
     locale: 'en-US',
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: {
+      executablePath: findChromium(),
+      // Confines the browser to loopback, even if a test taps a link in a message.
+      args: ['--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost'],
+    },
   },
   projects: [
     { name: 'e2e', testDir: 'test/e2e', testMatch: '*.spec.ts' },

@@ -8,14 +8,7 @@ config.watchFolders = [path.resolve(__dirname, '..')];
 // The browser preview serves Lottie's renderer itself instead of loading it from a CDN.
 config.resolver.assetExts.push('wasm');
 
-// Metro cannot evaluate obscenity's ES module wrapper, so the browser gets the phones' entry point.
-config.resolver.resolveRequest = (context, moduleName, platform) =>
-  context.resolveRequest(
-    moduleName === 'obscenity'
-      ? { ...context, unstable_conditionNames: ['react-native'] }
-      : context,
-    moduleName,
-    platform,
-  );
+// The browser preview prefers the same package entry points as the phones.
+config.resolver.unstable_conditionsByPlatform.web = ['browser', 'react-native'];
 
 module.exports = config;

@@ -10,6 +10,8 @@ import { startSocketServer } from './realtime/socket-server.js';
 
 /** Holds the connections of clients that all reconnect at once. */
 const CONNECTION_BACKLOG = 4096;
+/** Long enough for a 100 MB video on a 1 Mbit/s connection. */
+const REQUEST_TIMEOUT_MS = 900_000;
 const SHUTDOWN_TIMEOUT_MS = 10_000;
 
 export interface AppExtensions {
@@ -30,6 +32,7 @@ export async function startApp(
 ): Promise<RunningApp> {
   const allRoutes = [...routes, ...(extensions.routes ?? [])];
   const httpServer = createServer(
+    { requestTimeout: REQUEST_TIMEOUT_MS },
     createExpressApp(context, allRoutes, extensions.middleware ?? []),
   );
   const stopSocketServer = await startSocketServer(context, httpServer);
