@@ -82,6 +82,27 @@ test('two people follow, write, share media, reply, react, unsend, read and bloc
   });
 });
 
+test('a thread with a new message comes into view at the top of the inbox', async ({
+  backend,
+  openApp,
+}) => {
+  const ana = await createNamedMember(backend, 'Ana Silva');
+  const partners = [];
+  for (let number = 1; number <= 9; number += 1) {
+    const partner = await createNamedMember(backend, `Partner ${number}`);
+    const threadId = await createFollowThread(ana, partner);
+    await ana.sendToThread(threadId, 'Hello');
+    partners.push({ partner, threadId });
+  }
+  const page = await openApp(ana, { path: '/inbox' });
+  await getButton(page, 'Not now').click();
+  await expect(getThreadRow(page, 'Partner 9')).toBeInViewport();
+  const topRowBox = await getThreadRow(page, 'Partner 9').boundingBox();
+
+  await partners[0]?.partner.sendToThread(partners[0].threadId, 'Hello again');
+  await expect.poll(() => getThreadRow(page, 'Partner 1').boundingBox()).toEqual(topRowBox);
+});
+
 /** A read thread of numbered messages of varying height. */
 async function createLongThread(backend: Backend) {
   const ana = await createNamedMember(backend, 'Ana Silva');
@@ -153,6 +174,25 @@ test('a search result opens at its message, from which the newer ones can be rea
   await getButton(page, /^Ben Ito, Number 41\./).click();
   await expect(getMessage(page, 41)).toBeInViewport();
   await scrollUntilVisible(page, LONG_THREAD_MESSAGE_COUNT, 600);
+});
+
+test('tapping a quote shows the quoted message, far back in the history', async ({
+  backend,
+  openApp,
+}) => {
+  const { ana, ben, threadId } = await createLongThread(backend);
+  const { items } = await ben.request('get', '/threads/{id}/messages', {
+    params: { id: threadId },
+    query: { cursor: '21' },
+  });
+  await ben.sendToThread(threadId, { body: 'About that one', replyToId: items[0]?.id });
+  const page = await openApp(ana, { path: `/threads/${threadId}` });
+  await getMessageList(page).getByText('About that one').click();
+  await expect(getButton(page, 'Ben: Number 20.')).toBeInViewport();
+
+  await sendMessage(page, 'Oh, that one');
+  await expect(getMessageList(page).getByText('About that one')).toBeInViewport();
+  await expect(getMessageList(page).getByText('Oh, that one')).toBeInViewport();
 });
 
 test('a thread with many unread messages opens at the first of them', async ({

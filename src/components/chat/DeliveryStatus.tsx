@@ -65,6 +65,6 @@ const styles = StyleSheet.create({
   caption: { paddingTop: 6 },
   failure: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, maxWidth: '100%' },
   reason: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  reasonText: { flexShrink: 1 },
+  reasonText: { flexShrink: 1, paddingVertical: 6 },
   action: { justifyContent: 'center' },
 });

@@ -5,6 +5,8 @@ import { type ChatRow, getRowSequence } from './chatRows';
 
 /** Within this distance of the end, the list follows new content. */
 const FOLLOW_DISTANCE = 120;
+/** The rows that show above the one at which the list opens. */
+const CONTEXT_ROW_COUNT = 1;
 const HIGHLIGHT_DURATION_MS = 2_500;
 
 /** A request to show one message. A new object repeats the request. */
@@ -36,6 +38,7 @@ export function useChatScroll({
   const [initialIndex] = useState(() =>
     focus ? findFocusIndex() : rows.findIndex((row) => row.type === 'unread'),
   );
+  const [initialFocus] = useState(focus);
   const isFollowingRef = useRef(initialIndex < 0);
   const [isLoaded, setIsLoaded] = useState(false);
   const lastScrollRef = useRef({ offset: 0, contentHeight: 0 });
@@ -69,7 +72,7 @@ export function useChatScroll({
 
   const scrollToFocus = useEffectEvent(() => {
     const index = findFocusIndex();
-    if (index < 0) return;
+    if (index < 0 || focus === initialFocus) return;
     isFollowingRef.current = false;
     void listRef.current?.scrollToIndex({ index, viewPosition: 0.5 });
   });
@@ -104,7 +107,8 @@ export function useChatScroll({
     highlightedSequence: focus && focus !== expiredFocus ? focus.sequence : null,
     scrollToNewest,
     listProps: {
-      initialScrollIndex: initialIndex < 0 ? undefined : initialIndex,
+      initialScrollIndex:
+        initialIndex < 0 ? undefined : Math.max(initialIndex - CONTEXT_ROW_COUNT, 0),
       onScroll: handleScroll,
       onLayout: handleResize,
       onContentSizeChange: handleResize,

@@ -13,7 +13,12 @@ const SCROLL_ANCHORING = { autoscrollToTopThreshold: 80 };
 
 interface PagedListProps<Item> extends Pick<
   FlashListProps<Item>,
-  'renderItem' | 'keyExtractor' | 'getItemType' | 'onViewableItemsChanged' | 'viewabilityConfig'
+  | 'renderItem'
+  | 'keyExtractor'
+  | 'getItemType'
+  | 'onViewableItemsChanged'
+  | 'viewabilityConfig'
+  | 'maintainVisibleContentPosition'
 > {
   /** The result of `useCursorList`. */
   list: {
@@ -71,9 +76,10 @@ export function PagedList<Item>({
 
   return (
     <FlashList
+      maintainVisibleContentPosition={SCROLL_ANCHORING}
       {...flashListProps}
       data={items}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
+
       onEndReached={handleEndReached}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"

@@ -17,6 +17,7 @@ import { unreadSummaryOptions } from '../../services/api/threads';
 import { type InboxFilter, seedInboxFilter } from '../../services/threads/threadCache';
 import { SearchResults } from './components/SearchResults';
 import { ThreadList } from './components/ThreadList';
+import { useInbox } from './hooks/useInbox';
 import { useSearchText } from './hooks/useSearchText';
 
 export function InboxScreen() {
@@ -25,6 +26,9 @@ export function InboxScreen() {
   const [filter, setFilter] = useState<InboxFilter>('all');
   const { text, setText, searchQuery } = useSearchText();
   const requestCount = useQuery(unreadSummaryOptions).data?.requestCount ?? 0;
+  const list = useInbox(filter);
+  const hasFilters =
+    filter !== 'all' || requestCount > 0 || list.query.isPending || list.items.length > 0;
   const filterOptions = [
     { value: 'all', label: 'All' },
     { value: 'matches', label: 'Matches' },
@@ -60,8 +64,10 @@ export function InboxScreen() {
       />
       {searchQuery === '' ? (
         <>
-          <FilterChipRow options={filterOptions} value={filter} onChange={selectFilter} />
-          <ThreadList key={filter} filter={filter} onShowAll={() => setFilter('all')} />
+          {hasFilters && (
+            <FilterChipRow options={filterOptions} value={filter} onChange={selectFilter} />
+          )}
+          <ThreadList key={filter} list={list} filter={filter} onShowAll={() => setFilter('all')} />
         </>
       ) : (
         <SearchResults searchQuery={searchQuery} onClear={() => setText('')} />

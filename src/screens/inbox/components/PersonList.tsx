@@ -5,6 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { PagedList } from '../../../components/posts/PagedList';
 import { PersonRowSkeleton, spacing } from '../../../design-system';
 
+/** A thread that moves to the top must come into view, and must not take the viewport along. */
+const SCROLL_ANCHORING = { disabled: true };
+
 interface PersonListProps<Item> extends Omit<
   ComponentProps<typeof PagedList<Item>>,
   'renderItem' | 'skeleton' | 'ref'
@@ -20,6 +23,7 @@ export function PersonList<Item>({ renderRow, ...listProps }: PersonListProps<It
     <PagedList
       {...listProps}
       ref={listRef}
+      maintainVisibleContentPosition={SCROLL_ANCHORING}
       renderItem={({ item }) => <View style={styles.gutter}>{renderRow(item)}</View>}
       skeleton={
         <View style={styles.gutter}>

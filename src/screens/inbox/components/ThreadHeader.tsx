@@ -11,7 +11,7 @@ function getSubtitle({ thread, myHandle }: ThreadSubject): string | null {
   const sharedCount = thread?.sharedInterestCount;
   const parts = [
     thread?.origin === 'match' && 'Match',
-    sharedCount && `${sharedCount} in common`,
+    sharedCount && `${sharedCount} shared ${sharedCount === 1 ? 'interest' : 'interests'}`,
     myHandle && `You appear as ${myHandle}`,
     thread?.isMuted && 'Muted',
   ];

@@ -5,7 +5,7 @@ import { PushPermissionCard } from '../../../components/push/PushPermissionCard'
 import { ActionSheet, spacing, Text, useTabBarInset } from '../../../design-system';
 import type { Schemas } from '../../../services/api/types';
 import type { InboxFilter } from '../../../services/threads/threadCache';
-import { useInbox } from '../hooks/useInbox';
+import type { useInbox } from '../hooks/useInbox';
 import { listThreadActions } from '../threadActions';
 import { InboxEmptyState } from './InboxEmptyState';
 import { PersonList } from './PersonList';
@@ -15,9 +15,15 @@ type Thread = Schemas['Thread'];
 
 const getThreadId = (thread: Thread) => thread.id;
 
-export function ThreadList({ filter, onShowAll }: { filter: InboxFilter; onShowAll: () => void }) {
+interface ThreadListProps {
+  list: ReturnType<typeof useInbox>;
+  filter: InboxFilter;
+  onShowAll: () => void;
+}
+
+export function ThreadList({ list, filter, onShowAll }: ThreadListProps) {
   const navigation = useNavigation();
-  const list = useInbox(filter);
+
   const [menuThread, setMenuThread] = useState<Thread | null>(null);
   // Rendering at each return to the inbox brings the relative times up to date.
   useIsFocused();
