@@ -4,7 +4,6 @@ import type { ExpoConfig } from 'expo/config';
 const config: ExpoConfig = {
   name: 'Quindi',
   slug: 'quindi',
-  version: '1.0.0-dev',
   scheme: 'quindi',
   platforms: ['ios', 'android', 'web'],
   orientation: 'portrait',

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { PersonEntryRow, PersonListSkeleton } from '../../components/PersonEntryRow';
@@ -34,7 +35,8 @@ export function FollowListScreen({ navigation, route }: ScreenProps<'FollowList'
   const kind = route.params.kind === 'following' ? 'following' : 'followers';
   const isOwn = useMember().id === userId;
   const { data: profile } = useQuery(getProfileOptions(userId));
-  const list = useCursorList(getFollowListSource(userId, kind));
+  // A list that a follow made stale is refetched when the user comes back to it.
+  const list = useCursorList({ ...getFollowListSource(userId, kind), enabled: useIsFocused() });
   const emptyTexts = EMPTY_TEXTS[kind];
   const goBack = () => navigation.goBack();
   const exploreAction = {

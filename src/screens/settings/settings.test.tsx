@@ -95,7 +95,7 @@ describe('preferences', () => {
 
     await waitFor(() => expect(getProfileChanges()).toEqual([{ dmPolicy: 'none' }]));
     expect(
-      screen.getByRole('button', { name: 'Who can message me, Nobody new' }),
+      await screen.findByRole('button', { name: 'Who can message me, Nobody new' }),
     ).toBeOnTheScreen();
   });
 

@@ -32,7 +32,8 @@ export async function setFollowing(userId: string, isFollowing: boolean): Promis
   const profile = await request(isFollowing ? 'put' : 'delete', '/users/{id}/follow', {
     params: { id: userId },
   });
-  // Restarts fetches in flight, which may predate the change, and updates the viewer's own count.
+  // A fetch in flight may predate the change, so it restarts.
+  void queryClient.invalidateQueries({ queryKey: ['people'], fetchStatus: 'fetching' });
   void queryClient.invalidateQueries({ queryKey: ['profile'] });
   queryClient.setQueryData(getProfileOptions(userId).queryKey, profile);
   queryClient.setQueriesData<CursorListData<PersonEntry>>({ queryKey: ['people'] }, (data) =>

@@ -90,7 +90,7 @@ function EmptyPosts({ profile: { person, isMuted } }: { profile: Profile }) {
       <EmptyState
         icon="layers"
         title="No posts yet"
-        message={`When ${person.name} posts, you’ll see it here.`}
+        message="When they share something, you’ll see it here."
       />
     );
   }

@@ -11,7 +11,7 @@ export const communityRules = {
       ],
     },
     {
-      heading: 'Keep it clothed',
+      heading: 'Nothing sexual',
       paragraphs: [
         'No nudity or sexual content in posts, profiles or messages, and no asking for it.',
       ],

@@ -11,9 +11,9 @@ export const privacyPolicy = {
     {
       heading: 'What we store',
       paragraphs: [
-        'Your e-mail address, and your Apple identifier if you sign in with Apple. Your name, birth year, photo, bio, interests and settings, and when you accepted the terms.',
+        'Your e-mail address and, if you sign in with Apple, your Apple identifier and a key that lets us disconnect it. Your name, birth year, photo, bio, interests and settings, and when you accepted the terms.',
         'Your posts, messages, reactions and ice-breaker answers, who you were matched with, and who you follow, mute, block or report. We use these to run Quindi and keep it safe.',
-        'We use your IP address to limit sign-in attempts. We never ask for your location or contacts, and we remove location and camera details from what you upload.',
+        'We keep your IP address for a few hours to limit sign-in attempts. We never ask for your location or contacts, and we remove location and camera details from what you upload.',
       ],
     },
     {
@@ -68,7 +68,7 @@ export const privacyPolicy = {
     {
       heading: 'Notifications and e-mail',
       paragraphs: [
-        'If you allow notifications, we store your phone’s notification address until you sign out. They travel through Apple or Google, and hold the sender’s name as you already see it, never a message’s text or a hidden name.',
+        'If you allow notifications, we store your phone’s notification address. Notifications travel through Apple or Google, and hold the sender’s name as you already see it, never a message’s text or a hidden name.',
         'We e-mail you only sign-in codes, through our mail provider.',
       ],
     },
