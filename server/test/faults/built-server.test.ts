@@ -18,7 +18,9 @@ async function startServer(environment?: NodeJS.ProcessEnv) {
 }
 
 it('reports an SMTP outage and stores no code', async () => {
-  const visitor = createApiClient((await startServer()).url);
+  const stoppedSink = await startSmtpSink();
+  await stoppedSink.stop();
+  const visitor = createApiClient((await startServer({ SMTP_URL: stoppedSink.url })).url);
   const { body } = await visitor.post('/auth/email/request', { email });
   expect(body.code).toBe('mail_unavailable');
   expect(await database.db.selectFrom('signInCodes').select('id').execute()).toEqual([]);
