@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { ListCell } from '../../components/ListCell';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { QueryState } from '../../components/QueryState';
 import { SafetySheet } from '../../components/safety/SafetySheet';
@@ -39,6 +40,7 @@ export function RecentChatsScreen({ navigation }: ScreenProps<'RecentChats'>) {
       <ScreenHeader title="Recent chats" onBack={goBack} />
       <OfflineBanner />
       <FlashList
+        CellRendererComponent={ListCell}
         data={items}
         renderItem={renderItem}
         keyExtractor={({ id }) => id}
