@@ -7,7 +7,7 @@ create type media_type as enum ('photo', 'video', 'voice');
 -- A deleted user keeps an empty row, so that a partner's thread still has two members.
 create table users (
   id uuid primary key default gen_random_uuid(),
-  auth_id text unique,
+  auth_id text,
   email text,
   role user_role not null default 'member',
   status user_status not null default 'active',
@@ -16,6 +16,9 @@ create table users (
   suspension_reason text,
   created_at timestamptz not null
 );
+-- Partial, so that PostgreSQL does not treat auth_id as a key. Updating a key would block the
+-- foreign key checks of transactions that hold a conversation lock, and deadlock with them.
+create unique index on users (auth_id) where auth_id is not null;
 create index on users (suspended_until) where status = 'suspended';
 create index on users (suspended_at, id) where status = 'suspended';
 

@@ -21,25 +21,32 @@ export function hashAuthId({ config }: Context, authId: string): string {
 /** A new user inherits the suspension of a deleted account that had the same `authId`. */
 export async function findOrCreateUser(context: Context, { authId, email }: Identity) {
   const { db, clock } = context;
-  const hold = await db
-    .selectFrom('suspensionHolds')
-    .select(['reason as suspensionReason', 'suspendedUntil'])
-    .where('authIdHash', '=', hashAuthId(context, authId))
-    .where((eb) => eb('suspendedUntil', 'is', null).or('suspendedUntil', '>', clock.now()))
-    .executeTakeFirst();
-  return db
+  const now = clock.now();
+  const user = await db
     .insertInto('users')
-    .values({
-      authId,
-      email,
-      createdAt: clock.now(),
-      status: hold ? 'suspended' : 'active',
-      suspendedAt: hold && clock.now(),
-      ...hold,
-    })
-    .onConflict((conflict) => conflict.column('authId').doUpdateSet({ authId }))
+    .values({ authId, email, createdAt: now })
+    .onConflict((conflict) =>
+      conflict.column('authId').where('authId', 'is not', null).doUpdateSet({ authId }),
+    )
     .returningAll()
     .executeTakeFirstOrThrow();
+  // The upsert has waited for a concurrent deletion, so this statement sees that deletion's hold.
+  const suspendedUser = await db
+    .updateTable('users')
+    .from('suspensionHolds as hold')
+    .set((eb) => ({
+      status: 'suspended',
+      suspendedAt: now,
+      suspendedUntil: eb.ref('hold.suspendedUntil'),
+      suspensionReason: eb.ref('hold.reason'),
+    }))
+    .where('users.id', '=', user.id)
+    .where('users.status', '=', 'active')
+    .where('hold.authIdHash', '=', hashAuthId(context, authId))
+    .where((eb) => eb('hold.suspendedUntil', 'is', null).or('hold.suspendedUntil', '>', now))
+    .returningAll('users')
+    .executeTakeFirst();
+  return suspendedUser ?? user;
 }
 
 export async function signIn(context: Context, identity: Identity) {

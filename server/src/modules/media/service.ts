@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { mkdir, stat, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Context } from '../../context.js';
-import { ApiError } from '../../errors.js';
+import { ApiError, createNotFoundError } from '../../errors.js';
 import { detectPhotoFormat, encodePhoto, PHOTO_CONTENT_TYPE } from './photos.js';
 import { convertRecording } from './recordings.js';
 import { toMediaRef } from './refs.js';
@@ -63,6 +63,11 @@ async function storeUpload(context: Context, ownerId: string, upload: Upload, di
     .executeTakeFirstOrThrow();
   try {
     await context.mediaStore.saveFiles(media.key, outputDirectory);
+    // The erasure of an owner who was deleted during the upload may have run before these files.
+    if (!(await findContentType(context, media.key, 'original'))) {
+      await context.mediaStore.deleteFiles([media.key]);
+      throw createNotFoundError();
+    }
   } catch (error) {
     await context.db.deleteFrom('media').where('key', '=', media.key).execute();
     throw error;
