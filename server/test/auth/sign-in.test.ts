@@ -33,6 +33,27 @@ describe('e-mail codes', () => {
     expect((await verifyCode('ANA@example.com ', code)).body.account.id).toBe(member.id);
   });
 
+  it.each([
+    ['josé@example.com', 'josé@example.com'],
+    ['Zoe\u0308@example.com', 'zoë@example.com'],
+    ['用户@例子.example', '用户@例子.example'],
+    ['ana@München.example', 'ana@münchen.example'],
+    ['ben@xn--mnchen-3ya.example', 'ben@münchen.example'],
+    ['ｋｅｎ＠example.com', 'ken@example.com'],
+    ["o'neil+quindi@example.com", "o'neil+quindi@example.com"],
+  ])('signs in %s as %s', async (typedEmail, email) => {
+    await requestCode(typedEmail);
+    const { body } = await verifyCode(typedEmail, server.smtpSink.findCode(email) ?? '');
+    expect(body).toMatchObject({ account: { email } });
+  });
+
+  it.each(['ana', 'ana@', 'ana@example', 'ana@example..com', 'a,b@example.com', 'a b@example.com'])(
+    'rejects the address "%s"',
+    async (email) => {
+      expect((await requestCode(email)).body.code).toBe('invalid_input');
+    },
+  );
+
   it('accepts a code pasted with a space', async () => {
     const { email, code } = await receiveCode();
     expect((await verifyCode(email, `${code.slice(0, 3)} ${code.slice(3)}`)).status).toBe(200);
