@@ -32,7 +32,7 @@ export function createRateLimiter(config: Config, pool: Pool) {
 
   return {
     /**
-     * Counts one `action` for `key`, a user id or IP address, and throws `rate_limited` past the
+     * Counts one `action` for `key`, a user id or an IP hash, and throws `rate_limited` past the
      * limit. It takes a pooled connection, so call it outside transactions.
      */
     async consume(action: keyof typeof limiters, key: string): Promise<void> {

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { defineRoute } from '../../http/route.js';
 import { appleCredentialSchema, signInWithApple } from './apple-sign-in.js';
+import { consumeSignInLimit } from './ip-limit.js';
 import { emailSchema, signInCodeSchema, signInResultSchema } from './schemas.js';
 import { createEmailIdentity, signIn } from './service.js';
 import { consumeSignInCode, sendSignInCode } from './sign-in-codes.js';
@@ -14,7 +15,7 @@ export const authRoutes = [
     access: 'visitor',
     body: z.object({ email: emailSchema }),
     async handle({ context, body, request }) {
-      await context.rateLimiter.consume('signIn', String(request.ip));
+      await consumeSignInLimit(context, request);
       await sendSignInCode(context, body.email);
     },
   }),
@@ -26,7 +27,7 @@ export const authRoutes = [
     body: z.object({ email: emailSchema, code: signInCodeSchema }),
     result: signInResultSchema,
     async handle({ context, body, request }) {
-      await context.rateLimiter.consume('signIn', String(request.ip));
+      await consumeSignInLimit(context, request);
       await consumeSignInCode(context, body.email, body.code);
       return signIn(context, createEmailIdentity(body.email));
     },
@@ -39,7 +40,7 @@ export const authRoutes = [
     body: appleCredentialSchema,
     result: signInResultSchema,
     async handle({ context, body, request }) {
-      await context.rateLimiter.consume('signIn', String(request.ip));
+      await consumeSignInLimit(context, request);
       return signInWithApple(context, body);
     },
   }),
