@@ -20,8 +20,9 @@ export async function attachMedia(
     .where('ownerId', '=', ownerId)
     .where('isAttached', '=', false)
     .where('type', 'in', allowedTypes)
-    .orderBy('key')
     .forNoKeyUpdate()
+    // A locked upload is being attached or erased. Waiting for it would stall a batch of messages.
+    .skipLocked()
     .execute();
   if (rows.length !== keys.length) {
     throw new ApiError(

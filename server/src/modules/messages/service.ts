@@ -114,44 +114,61 @@ async function decideDrafts(
   return { decisions, now };
 }
 
+async function storeDrafts(
+  context: Context,
+  transaction: Transaction,
+  drafts: readonly MessageDraft[],
+): Promise<SendOutcome[]> {
+  const { decisions, now } = await decideDrafts(context, transaction, drafts);
+  const created = decisions.filter((decision) => decision.type === 'created');
+  const createdInThreads = created.filter(({ draft }) => draft.conversationKind === 'thread');
+  await insertMessages(
+    transaction,
+    created.map(({ row }) => row),
+  );
+  await recordThreadActivity(
+    transaction,
+    createdInThreads.map(({ row }) => row),
+    now,
+  );
+  await publishMessagesToOtherProcesses(
+    transaction,
+    context.processId,
+    created.map(({ draft, row, partnerId }) => ({
+      messageId: row.id,
+      userIds: [draft.senderId, partnerId],
+      change: 'created',
+    })),
+  );
+
+  const rows = decisions.flatMap((decision) => (decision.type === 'rejected' ? [] : decision.row));
+  const toView = await loadMessageViews(context, transaction, rows);
+  return decisions.map((decision): SendOutcome => {
+    if (decision.type === 'rejected') return decision;
+    const message = toView(decision.row, decision.draft.senderId);
+    if (decision.type === 'duplicate') return { type: 'duplicate', message };
+    const { partnerId, row } = decision;
+    return { type: 'created', message, partnerId, partnerMessage: toView(row, partnerId) };
+  });
+}
+
 /** Commits `drafts` in one transaction and returns their outcomes in the same order. */
-export function commitMessages(
+export async function commitMessages(
   context: Context,
   drafts: readonly MessageDraft[],
 ): Promise<SendOutcome[]> {
-  return context.db.transaction().execute(async (transaction) => {
-    const { decisions, now } = await decideDrafts(context, transaction, drafts);
-    const created = decisions.filter((decision) => decision.type === 'created');
-    const createdInThreads = created.filter(({ draft }) => draft.conversationKind === 'thread');
-    await insertMessages(
-      transaction,
-      created.map(({ row }) => row),
-    );
-    await recordThreadActivity(
-      transaction,
-      createdInThreads.map(({ row }) => row),
-      now,
-    );
-    await publishMessagesToOtherProcesses(
-      transaction,
-      context.processId,
-      created.map(({ draft, row, partnerId }) => ({
-        messageId: row.id,
-        userIds: [draft.senderId, partnerId],
-        change: 'created',
-      })),
-    );
-
-    const rows = decisions.flatMap((decision) =>
-      decision.type === 'rejected' ? [] : decision.row,
-    );
-    const toView = await loadMessageViews(context, transaction, rows);
-    return decisions.map((decision): SendOutcome => {
-      if (decision.type === 'rejected') return decision;
-      const message = toView(decision.row, decision.draft.senderId);
-      if (decision.type === 'duplicate') return { type: 'duplicate', message };
-      const { partnerId, row } = decision;
-      return { type: 'created', message, partnerId, partnerMessage: toView(row, partnerId) };
+  let outcomes: SendOutcome[] = [];
+  try {
+    await context.db.transaction().execute(async (transaction) => {
+      outcomes = await storeDrafts(context, transaction, drafts);
     });
-  });
+    return outcomes;
+  } catch (error) {
+    // A COMMIT whose reply is lost may have succeeded. The sender's retry is then a duplicate,
+    // which is not delivered, so the recipients on this process reconnect and resync.
+    for (const outcome of outcomes) {
+      if (outcome.type === 'created') context.sockets.disconnect(outcome.partnerId, 'unavailable');
+    }
+    throw error;
+  }
 }
