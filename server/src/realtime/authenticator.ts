@@ -40,6 +40,8 @@ export function createAuthenticator(context: Context, getListenerPid: () => numb
       if (viewer.suspension) return socket.closeWithReason('suspended');
       socket.userId = viewer.id;
       socket.tokenId = viewer.tokenId;
+      // The heartbeat ignored any pong from before this point.
+      socket.isAwaitingPong = false;
       sockets.add(viewer.id, socket);
       metrics.socketCount.inc();
       presenceQueue.push(viewer.id);

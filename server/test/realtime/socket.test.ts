@@ -1,5 +1,6 @@
+import { once } from 'node:events';
 import { sql } from 'kysely';
-import { expect, it, vi } from 'vitest';
+import { expect, it, onTestFinished, vi } from 'vitest';
 import { publishEvents } from '../../src/realtime/publish.js';
 import { createConnectedMember, createMember, flushEvents } from '../support/members.js';
 import { setUpTestServer } from '../support/test-server.js';
@@ -35,6 +36,26 @@ it.each([
   expect(await socket.closeCode).toBe(expectedCode);
   otherSocket.send({ type: 'ping' });
   await expect(otherSocket.waitForEvent('pong')).resolves.toBeDefined();
+});
+
+it('keeps a socket that answered a heartbeat before it authenticated', async () => {
+  vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
+  const otherProcess = await server.startProcess();
+  onTestFinished(async () => {
+    await otherProcess.stop();
+    vi.useRealTimers();
+  });
+  const { token } = await createMember(server);
+  const socket = await openSocket(otherProcess.url);
+  vi.advanceTimersToNextTimer();
+  await once(socket.webSocket, 'ping');
+  socket.send({ type: 'auth', token });
+  await socket.waitForEvent('ready');
+
+  vi.advanceTimersToNextTimer();
+
+  socket.send({ type: 'ping' });
+  await expect(socket.waitForEvent('pong')).resolves.toBeDefined();
 });
 
 it('delivers an event to a socket on another process', async () => {
