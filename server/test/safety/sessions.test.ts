@@ -188,6 +188,22 @@ describe('a session report', () => {
     ]);
   });
 
+  it('holds the transcript of a revealed session, without the direct messages after it', async () => {
+    const session = await createSession(server, 'active');
+    const { first, second, sessionId } = session;
+    await second.socket.sendMessage({ sessionId, body: 'An insult' });
+    const { threadId } = await advanceSession(server, session, 'revealed');
+    server.clock.advance(1);
+    await second.socket.sendMessage({ threadId, body: 'A direct message' });
+
+    const reportId = await createReport(server, first, toTarget(sessionId));
+
+    const { evidence } = await getReport(moderator, reportId);
+    expect(evidence.filter(({ kind }) => kind === 'message')).toMatchObject([
+      { body: 'An insult' },
+    ]);
+  });
+
   it('offers no content removal', async () => {
     const { first, sessionId } = await createSession(server, 'active');
     const reportId = await createReport(server, first, toTarget(sessionId));

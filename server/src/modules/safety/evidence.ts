@@ -83,9 +83,18 @@ async function collectMessageEvidence(transaction: Transaction, report: Report) 
   return toMessageItems(rows, report);
 }
 
+/** A reveal moves the transcript to the pair's thread, where its messages keep their times. */
 async function collectSessionEvidence(transaction: Transaction, report: Report) {
-  const query = selectNewestMessages(transaction, report.targetId, TRANSCRIPT_MAX_MESSAGE_COUNT);
-  return toMessageItems(await query.execute(), report);
+  const { id, threadId, createdAt, finishedAt } = await transaction
+    .selectFrom('sessions')
+    .select(['id', 'threadId', 'createdAt', 'finishedAt'])
+    .where('id', '=', report.targetId)
+    .executeTakeFirstOrThrow();
+  const rows = await selectNewestMessages(transaction, threadId ?? id, TRANSCRIPT_MAX_MESSAGE_COUNT)
+    .where('sentAt', '>=', createdAt)
+    .$if(threadId !== null, (query) => query.where('sentAt', '<=', finishedAt))
+    .execute();
+  return toMessageItems(rows, report);
 }
 
 const EVIDENCE_COLLECTORS = {
