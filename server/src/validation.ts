@@ -16,7 +16,7 @@ export function withErrorCode(code: ErrorCode, message: string) {
   return { message, params: { code } };
 }
 
-export function isWithinLength(text: string, maxLength: number): boolean {
+function isWithinLength(text: string, maxLength: number): boolean {
   // A string has at most one grapheme for each code unit, so short text needs no segmentation.
   if (text.length <= maxLength) return true;
   return Buffer.byteLength(text) <= LIMITS.textMaxBytes && countGraphemes(text) <= maxLength;
@@ -46,7 +46,7 @@ export function createTextSchema(minLength: number, maxLength: number) {
 }
 
 /** Converts the first validation issue to a 422 that names its field. */
-export function toValidationError({ issues: [issue] }: z.ZodError): ApiError {
+function toValidationError({ issues: [issue] }: z.ZodError): ApiError {
   const code = errorCodeSchema.safeParse(issue?.code === 'custom' && issue.params?.code);
   const field = issue?.path.join('.') || 'request';
   return new ApiError(code.data ?? 'invalid_input', `${field}: ${issue?.message}`);

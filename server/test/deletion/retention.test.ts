@@ -1,8 +1,12 @@
+import { randomUUID } from 'node:crypto';
+import { sql } from 'kysely';
 import { describe, expect, it } from 'vitest';
 import { SECONDS_PER_DAY, SECONDS_PER_HOUR } from '../../src/clock.js';
 import { enqueueJobs } from '../../src/jobs/job.js';
 import { LIMITS } from '../../src/limits.js';
+import { eraseUserJob } from '../../src/modules/deletion/erasure.js';
 import { retentionJobs } from '../../src/modules/deletion/retention.js';
+import { threadPushJob } from '../../src/modules/push/thread-pushes.js';
 import { listMediaFiles, uploadPhoto } from '../support/media.js';
 import { createMember } from '../support/members.js';
 import { createPost } from '../support/posts.js';
@@ -101,4 +105,17 @@ it('erases expired tokens and suspension holds, but not a permanent hold', async
 
   expect(await listRows('authTokens')).toEqual([]);
   expect(await listRows('suspensionHolds')).toMatchObject([{ suspendedUntil: null }]);
+});
+
+it('erases a push job that has no attempt left, but not such an erasure job', async () => {
+  await enqueueJobs(db, threadPushJob, [{ userId: randomUUID(), threadId: randomUUID() }]);
+  await enqueueJobs(db, eraseUserJob, [{ userId: randomUUID() }]);
+  await sql`
+    select graphile_worker.permanently_fail_jobs(array(select id from graphile_worker.jobs))
+  `.execute(db);
+
+  await runRetentionAfter(0);
+
+  const { rows } = await sql`select task_identifier from graphile_worker.jobs`.execute(db);
+  expect(rows).toEqual([{ taskIdentifier: eraseUserJob.name }]);
 });

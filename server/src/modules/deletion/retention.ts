@@ -4,6 +4,7 @@ import { addSeconds, SECONDS_PER_DAY, SECONDS_PER_HOUR } from '../../clock.js';
 import type { Context } from '../../context.js';
 import { defineJob } from '../../jobs/job.js';
 import { LIMITS } from '../../limits.js';
+import { pushModule } from '../push/index.js';
 import { eraseMedia } from './media-erasure.js';
 
 const HOURLY = '17 * * * *';
@@ -65,8 +66,20 @@ function eraseUnattachedUploads(context: Context): Promise<void> {
   );
 }
 
+/** The job queue keeps a job that has no attempt left, and a push job names its recipient. */
+async function eraseFailedPushJobs({ db }: Context): Promise<void> {
+  const jobNames = (pushModule.jobs ?? []).map((job) => job.name);
+  await sql`
+    select count(*) from graphile_worker.complete_jobs(array(
+      select id from graphile_worker.jobs
+      where attempts >= max_attempts and task_identifier = any(${jobNames})
+    ))
+  `.execute(db);
+}
+
 export const retentionJobs = [
   defineRetentionJob('eraseOldTranscripts', eraseOldTranscripts),
   defineRetentionJob('eraseExpiredRecords', eraseExpiredRecords),
   defineRetentionJob('eraseUnattachedUploads', eraseUnattachedUploads),
+  defineRetentionJob('eraseFailedPushJobs', eraseFailedPushJobs),
 ];
