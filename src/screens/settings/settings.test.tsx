@@ -28,7 +28,7 @@ describe('anonymity', () => {
     await pressControl('Show my name');
 
     await waitFor(() => expect(getProfileChanges()).toEqual([{ isAnonymous: false }]));
-    await waitFor(() => expect(getSwitch('Stay anonymous')).not.toBeChecked());
+    expect(getSwitch('Stay anonymous')).not.toBeChecked();
   });
 
   it('turns on without a confirmation', async () => {
@@ -53,7 +53,7 @@ describe('preferences', () => {
     await pressControl(new RegExp(`^${title},`), 'switch');
 
     await waitFor(() => expect(getProfileChanges()).toEqual([{ [field]: false }]));
-    await waitFor(() => expect(getSwitch(title)).not.toBeChecked());
+    expect(getSwitch(title)).not.toBeChecked();
   });
 
   it('reverts a switch whose save fails, and says so', async () => {
@@ -95,7 +95,7 @@ describe('preferences', () => {
 
     await waitFor(() => expect(getProfileChanges()).toEqual([{ dmPolicy: 'none' }]));
     expect(
-      await screen.findByRole('button', { name: 'Who can message me, Nobody new' }),
+      screen.getByRole('button', { name: 'Who can message me, Nobody new' }),
     ).toBeOnTheScreen();
   });
 

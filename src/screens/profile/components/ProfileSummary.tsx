@@ -82,7 +82,7 @@ const styles = StyleSheet.create({
   summary: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingTop: spacing.xs },
   identity: { gap: spacing.xs },
   nameRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
-  name: { flexShrink: 1 },
+  name: { maxWidth: '100%' },
   counts: { flexDirection: 'row', gap: spacing.sm },
   postsHeading: { marginTop: spacing.sm },
 });

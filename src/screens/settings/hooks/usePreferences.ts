@@ -1,7 +1,11 @@
-import { useMutation, useMutationState } from '@tanstack/react-query';
+import { useMutation, useMutationState, useQuery } from '@tanstack/react-query';
 import { type Member, useMember } from '../../../contexts/AccountContext';
 import { showToast } from '../../../design-system';
-import { updateProfile, updatePublicProfile } from '../../../services/api/account';
+import {
+  accountQueryOptions,
+  updateProfile,
+  updatePublicProfile,
+} from '../../../services/api/account';
 import { getErrorMessage } from '../../../services/api/errorMessages';
 
 type Profile = Member['profile'];
@@ -16,9 +20,19 @@ function savePreferences(changes: PreferenceChanges): Promise<void> {
   return 'isAnonymous' in changes ? updatePublicProfile(changes) : updateProfile(changes);
 }
 
+/**
+ * The account context updates one task after a save ends, and a render in between would show the
+ * old value again. The query is read during the render, so it agrees with the pending changes.
+ */
+function useSavedProfile(): Profile {
+  const member = useMember();
+  const { data: account } = useQuery(accountQueryOptions);
+  return account && 'profile' in account && account.profile ? account.profile : member.profile;
+}
+
 /** The saved preferences with the pending changes applied, so a failed change reverts itself. */
 export function usePreferences() {
-  const { profile } = useMember();
+  const profile = useSavedProfile();
   const { mutate: updatePreferences } = useMutation({
     mutationKey: MUTATION_KEY,
     mutationFn: savePreferences,
