@@ -178,7 +178,9 @@ test('the post menu follows an author, whose profile then shows it with their po
 
 test('a scrolled feed returns to the top to show a new post', async ({ backend, openApp }) => {
   const author = await backend.createMember('Ana');
-  for (let index = 0; index < 15; index++) await createPost(author, `Earlier post ${index}.`);
+  for (let index = 0; index < 15; index++) {
+    await createPost(author, `Earlier post ${index}.`, 'rugby');
+  }
   const page = await openApp(author, FEED);
   await scrollToPost(page, 'Earlier post 0.');
 

@@ -1,6 +1,6 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, type Ref, useEffect, useRef } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 import { Banner, spacing, Spinner, useBottomOffset, useTheme } from '../../design-system';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -51,19 +51,6 @@ export function PagedList<Item>({
   const bottomOffset = useBottomOffset();
   const isOnline = useIsOnline();
 
-  // A page request is dropped while a refetch runs, and FlashList reports each end only once.
-  const isEndPendingRef = useRef(false);
-  useEffect(() => {
-    if (!isEndPendingRef.current || query.isRefetching) return;
-    isEndPendingRef.current = false;
-    loadMore();
-  });
-
-  function handleEndReached(): void {
-    if (query.isRefetching) isEndPendingRef.current = true;
-    else loadMore();
-  }
-
   function refreshAll(): void {
     onRefresh?.();
     refresh();
@@ -79,8 +66,7 @@ export function PagedList<Item>({
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       {...flashListProps}
       data={items}
-
-      onEndReached={handleEndReached}
+      onEndReached={loadMore}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       onEndReachedThreshold={END_THRESHOLD_SCREEN_COUNT}
