@@ -10,13 +10,14 @@ export function useCursorList<Item>(source: CursorListSource<Item>) {
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   async function fetchNextPage(): Promise<void> {
-    // A page request would only join a running refetch, and a list reports each end only once.
-    const current = query.isRefetching ? await query.refetch({ cancelRefetch: false }) : query;
-    if (current.data?.pages.at(-1)?.nextCursor) await query.fetchNextPage({ cancelRefetch: false });
+    const result = await query.fetchNextPage({ cancelRefetch: false });
+    // A concurrent refetch replaces the page request, and a list reports each end only once.
+    const wasReplaced = result.isSuccess && result.data.pages.length === query.data?.pages.length;
+    if (wasReplaced && result.hasNextPage) await query.fetchNextPage({ cancelRefetch: false });
   }
 
   function loadMore(): void {
-    void fetchNextPage();
+    if (query.hasNextPage) void fetchNextPage();
   }
 
   function refresh(): void {

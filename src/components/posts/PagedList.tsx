@@ -4,6 +4,7 @@ import type { ReactElement, ReactNode, Ref } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 import { Banner, spacing, Spinner, useBottomOffset, useTheme } from '../../design-system';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { ListCell } from '../ListCell';
 import { QueryState } from '../QueryState';
 
 const END_THRESHOLD_SCREEN_COUNT = 2;
@@ -66,6 +67,7 @@ export function PagedList<Item>({
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       {...flashListProps}
       data={items}
+      CellRendererComponent={ListCell}
       onEndReached={loadMore}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
