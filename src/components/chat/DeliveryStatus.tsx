@@ -63,7 +63,14 @@ function StatusAction({ label, onPress }: { label: string; onPress: () => void }
 
 const styles = StyleSheet.create({
   caption: { paddingTop: 6 },
-  failure: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, maxWidth: '100%' },
+  failure: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.md,
+    maxWidth: '100%',
+  },
   reason: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   reasonText: { flexShrink: 1, paddingVertical: 6 },
   action: { justifyContent: 'center' },

@@ -60,7 +60,7 @@ function PartnerIdentity({ subject }: { subject: ThreadSubject }) {
           {partner.name}
         </Text>
         {subtitle !== null && (
-          <Text variant="caption" color="secondary" numberOfLines={2}>
+          <Text variant="caption" color="secondary" numberOfLines={subject.myHandle ? 2 : 1}>
             {subtitle}
           </Text>
         )}
