@@ -17,6 +17,12 @@ export function createMetrics() {
       buckets: [1, 2, 5, 6, 10, 20, 40, 60],
       registers,
     }),
+    matchingRoundSeconds: new Histogram({
+      name: 'quindi_matching_round_seconds',
+      help: 'Duration of a matching round that found pairs, including its commit',
+      buckets: [0.01, 0.025, 0.05, 0.1, 0.25, 0.5, 1, 2],
+      registers,
+    }),
     deadlineLagSeconds: new Histogram({
       name: 'quindi_deadline_lag_seconds',
       help: 'Time from a session deadline to its transition',

@@ -17,6 +17,10 @@ export interface Keyset {
 
 const keysetSchema = z.tuple([timeSchema.pipe(z.coerce.date<string>().min(new Date(0))), idSchema]);
 
+export function encodeCursor({ time, id }: Keyset): string {
+  return Buffer.from(`${time.toISOString()} ${id}`).toString('base64url');
+}
+
 export function decodeCursor(cursor: string | undefined): Keyset | undefined {
   if (cursor === undefined) return undefined;
   const result = keysetSchema.safeParse(Buffer.from(cursor, 'base64url').toString().split(' '));
@@ -32,9 +36,7 @@ export function toPage<Row>(rows: Row[], pageSize: number, getKeyset: (row: Row)
   const keyset = lastRow && getKeyset(lastRow);
   return {
     rows: rows.slice(0, pageSize),
-    nextCursor: keyset
-      ? Buffer.from(`${keyset.time.toISOString()} ${keyset.id}`).toString('base64url')
-      : null,
+    nextCursor: keyset ? encodeCursor(keyset) : null,
   };
 }
 

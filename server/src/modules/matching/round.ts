@@ -31,11 +31,20 @@ const WRITE_BATCH_SIZE = 1000;
 
 type Pair = [SearchingRequest, SearchingRequest];
 
-async function computePairs(searchers: SearchingRequest[], exclusions: Exclusion[]) {
+function hasWaited({ createdAt }: SearchingRequest, now: Date): boolean {
+  return addSeconds(createdAt, MINIMUM_WAIT_SECONDS) <= now;
+}
+
+/** Pairs `searchers`, given longest wait first, and returns the pairs to commit at `now`. */
+export async function computeDuePairs(
+  searchers: readonly SearchingRequest[],
+  exclusions: readonly Exclusion[],
+  now: Date,
+): Promise<Pair[]> {
   const pairs: Pair[] = [];
   let sliceStartMs = performance.now();
   for (const pair of generatePairs(searchers, exclusions)) {
-    pairs.push(pair);
+    if (hasWaited(pair[0], now)) pairs.push(pair);
     if (performance.now() - sliceStartMs < SLICE_DURATION_MS) continue;
     await yieldToEventLoop();
     sliceStartMs = performance.now();
@@ -112,21 +121,30 @@ export async function commitPairs(context: Context, transaction: Transaction, pa
   }
 }
 
-/** Pairs all current searchers, unless another process is doing so. */
-export function runMatchingRound(context: Context): Promise<void> {
-  return context.db.transaction().execute(async (transaction) => {
-    if (!(await tryLockRound(transaction))) return;
-    const now = context.clock.now();
-    const waitCutoff = addSeconds(now, -MINIMUM_WAIT_SECONDS);
-    const hasWaited = ({ createdAt }: SearchingRequest) => createdAt <= waitCutoff;
-    const searchers = await loadSearchers(transaction, now);
-    if (searchers.length < 2 || !searchers.some(hasWaited)) return;
+/** Returns whether any pair was due. */
+async function matchSearchers(context: Context, transaction: Transaction): Promise<boolean> {
+  const now = context.clock.now();
+  const searchers = await loadSearchers(transaction, now);
+  if (searchers.length < 2 || !searchers.some((searcher) => hasWaited(searcher, now))) return false;
 
-    const userIds = searchers.map(({ userId }) => userId);
-    const pairs = await computePairs(searchers, await loadExclusions(transaction, userIds, now));
-    const duePairs = pairs.filter(([older]) => hasWaited(older));
-    if (duePairs.length > 0) await commitPairs(context, transaction, duePairs);
-  });
+  const userIds = searchers.map(({ userId }) => userId);
+  const exclusions = await loadExclusions(transaction, userIds, now);
+  const pairs = await computeDuePairs(searchers, exclusions, now);
+  if (pairs.length === 0) return false;
+  await commitPairs(context, transaction, pairs);
+  return true;
+}
+
+/** Pairs all current searchers, unless another process is doing so. */
+export async function runMatchingRound(context: Context): Promise<void> {
+  const recordDuration = context.metrics.matchingRoundSeconds.startTimer();
+  const hasPairs = await context.db
+    .transaction()
+    .execute(
+      async (transaction) =>
+        (await tryLockRound(transaction)) && matchSearchers(context, transaction),
+    );
+  if (hasPairs) recordDuration();
 }
 
 export const matchingSweep: Sweep = { name: 'matching', intervalMs: 1000, run: runMatchingRound };
