@@ -18,9 +18,10 @@ create table sessions (
 );
 create index on sessions (next_deadline_at) where next_deadline_at is not null;
 
--- The conversation's foreign keys cover both user ids; repeating them would slow the matching round.
+-- The statement that creates a session and its conversation writes these rows, and no session is
+-- ever deleted. Foreign keys would only repeat the conversation's checks, and slow the matching round.
 create table session_participants (
-  session_id uuid not null references sessions,
+  session_id uuid not null,
   user_id uuid not null,
   partner_id uuid not null,
   alias text not null,

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { sql, type Selectable } from 'kysely';
+import { sql, type RawBuilder, type Selectable } from 'kysely';
 import { addSeconds } from '../../clock.js';
 import type { Database, Transaction } from '../../db/database.js';
 import { isAnyOf } from '../../db/expressions.js';
@@ -120,25 +120,37 @@ export async function lockOpenRequests(
   return new Set(rows.map((row) => row.id));
 }
 
-/** The pairs among `userIds` with a block in either direction or a recent session. */
-export async function loadExclusions(
+const selectBlockedIds = sql`select target_id from blocks where owner_id = searchers.id`;
+
+/** The pairs among `userIds` that `selectOtherIds`, a subquery on `searchers.id`, relates. */
+async function loadRelatedPairs(
   db: Database,
   userIds: readonly string[],
-  now: Date,
+  selectOtherIds: RawBuilder<unknown>,
 ): Promise<Exclusion[]> {
-  // Materializing keeps the planner from probing an index once for every pair of ids.
-  const { rows } = await sql<{ userId: string; otherId: string }>`
-    with relations as materialized (
-      select owner_id as user_id, target_id as other_id from blocks
-      where ${isAnyOf('ownerId', userIds)}
-      union all
-      select user_id, partner_id from session_participants
-      where ${isAnyOf('userId', userIds)} and matched_at > ${getRecentCutoff(now)}
-        and user_id < partner_id
-    )
-    select user_id, other_id from relations where ${isAnyOf('otherId', userIds)}
+  // The array subquery makes the planner probe an index once for each user, at any table size.
+  const { rows } = await sql<{ id: string; otherId: string }>`
+    with searchers as (select unnest(${userIds}::uuid[]) as id),
+    relations as materialized (select id, unnest(array(${selectOtherIds})) as other_id from searchers)
+    select id, other_id from relations where other_id in (select id from searchers)
   `.execute(db);
-  return rows.map(({ userId, otherId }) => [userId, otherId]);
+  return rows.map(({ id, otherId }) => [id, otherId]);
+}
+
+export function loadBlockedPairs(db: Database, userIds: readonly string[]) {
+  return loadRelatedPairs(db, userIds, selectBlockedIds);
+}
+
+/** The pairs among `userIds` with a block in either direction or a recent session. */
+export function loadExclusions(db: Database, userIds: readonly string[], now: Date) {
+  const selectRecentPartnerIds = sql`
+    select partner_id from session_participants
+    where user_id = searchers.id and matched_at > ${getRecentCutoff(now)} and user_id < partner_id`;
+  return loadRelatedPairs(
+    db,
+    userIds,
+    sql`${selectBlockedIds} union all ${selectRecentPartnerIds}`,
+  );
 }
 
 /** Creates sessions in the `card` state and marks their participants' requests as matched. */

@@ -11,6 +11,7 @@ import { enqueueSessionPushes } from '../push/session-pushes.js';
 import { generatePairs, type Exclusion } from './matcher.js';
 import {
   insertSessions,
+  loadBlockedPairs,
   loadExclusions,
   loadSearchers,
   lockOpenRequests,
@@ -59,13 +60,14 @@ async function lockValidPairs({ clock }: Context, transaction: Transaction, pair
   const now = clock.now();
   const activeUserIds = new Set(users.flatMap(({ id, status }) => (status === 'active' ? id : [])));
   const openRequestIds = await lockOpenRequests(transaction, userIds, now);
-  const exclusions = await loadExclusions(transaction, userIds, now);
-  const exclusionKeys = new Set(exclusions.map((exclusion) => exclusion.join()));
+  // A block is the only exclusion that can be new: a session would have closed the request.
+  const blockedPairs = await loadBlockedPairs(transaction, userIds);
+  const blockKeys = new Set(blockedPairs.map((pair) => pair.join()));
 
   const isValid = (request: SearchingRequest, partner: SearchingRequest) =>
     activeUserIds.has(request.userId) &&
     openRequestIds.has(request.id) &&
-    !exclusionKeys.has([request.userId, partner.userId].join());
+    !blockKeys.has([request.userId, partner.userId].join());
   return pairs.filter(([first, second]) => isValid(first, second) && isValid(second, first));
 }
 
@@ -92,15 +94,12 @@ async function storeMatches(context: Context, transaction: Transaction, pairs: P
       sessionId: session.id,
     })),
   );
-  await insertSessions(
-    transaction,
-    matches.map(({ session }) => session),
-    now,
-  );
-  await enqueueSessionPushes(
-    transaction,
-    requests.map(({ userId, sessionId }) => ({ userId, sessionId, kind: 'match' })),
-  );
+  const sessions = matches.map(({ session }) => session);
+  await insertSessions(transaction, sessions, now);
+  await enqueueSessionPushes(transaction, {
+    kind: 'match',
+    sessionIds: sessions.map(({ id }) => id),
+  });
   await publishEvents(
     transaction,
     requests.flatMap((request): UserEvent[] => [

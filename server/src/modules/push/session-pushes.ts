@@ -1,9 +1,10 @@
 import { sql } from 'kysely';
 import type { Database, Transaction } from '../../db/database.js';
+import { isAnyOf } from '../../db/expressions.js';
 import { defineJob, enqueueJobs } from '../../jobs/job.js';
 import { LIMITS } from '../../limits.js';
 import { canReceivePush } from './conditions.js';
-import { sessionPushSchema, type SessionPush } from './schemas.js';
+import { sessionPushBatchSchema, sessionPushSchema, type SessionPushBatch } from './schemas.js';
 
 /** With exponential backoff, later attempts would come after the reveal prompt has closed. */
 const MAX_ATTEMPT_COUNT = 5;
@@ -21,54 +22,53 @@ const CONTENT_BY_KIND = {
   },
 };
 
+/** SQL conditions: the notification is on, and the user has not acted on what it announces. */
+const PENDING_CONDITIONS_BY_KIND = {
+  match: sql<boolean>`notifies_matches and state in ('card', 'active') and not is_ready`,
+  reveal: sql<boolean>`notifies_reveals and state = 'revealPending' and reveal_vote is null`,
+};
+
 /**
  * A mute of the partner's profile does not apply, since the missing notification would identify them.
  */
-function selectEnabledPushes(pushes: readonly SessionPush[]) {
-  return sql<SessionPush>`
-    select push.* from unnest(
-      ${pushes.map((push) => push.userId)}::uuid[],
-      ${pushes.map((push) => push.sessionId)}::uuid[],
-      ${pushes.map((push) => push.kind)}::text[]
-    ) as push (user_id, session_id, kind)
-    join session_participants using (session_id, user_id)
-    join profiles using (user_id)
-    where not is_muted and ${canReceivePush}
-      and case push.kind when 'match' then notifies_matches else notifies_reveals end
-  `;
-}
-
-/** The notification is enabled, and the user has not yet acted on what it announces. */
-async function isPushPending(db: Database, push: SessionPush): Promise<boolean> {
-  const { rows } = await sql`
-    select from (${selectEnabledPushes([push])}) as push
-    join session_participants using (session_id, user_id)
-    join sessions on sessions.id = session_id
-    where case push.kind
-      when 'match' then state in ('card', 'active') and not is_ready
-      else state = 'revealPending' and reveal_vote is null
-    end
-  `.execute(db);
-  return rows.length > 0;
+function selectRecipients(db: Database, { kind, sessionIds }: SessionPushBatch) {
+  return db
+    .selectFrom('sessionParticipants as participant')
+    .innerJoin('sessions', 'sessions.id', 'participant.sessionId')
+    .innerJoin('profiles', 'profiles.userId', 'participant.userId')
+    .select(['participant.userId', 'participant.sessionId'])
+    .where(isAnyOf('participant.sessionId', sessionIds))
+    .where('isMuted', '=', false)
+    .where(canReceivePush)
+    .where(PENDING_CONDITIONS_BY_KIND[kind]);
 }
 
 export const sessionPushJob = defineJob({
   name: 'send-session-push',
   payloadSchema: sessionPushSchema,
   maxAttemptCount: MAX_ATTEMPT_COUNT,
-  async run({ db, pushSender }, push) {
-    if (!(await isPushPending(db, push))) return;
-    const { userId, sessionId, kind } = push;
+  async run({ db, pushSender }, { userId, sessionId, kind }) {
+    const recipient = await selectRecipients(db, { kind, sessionIds: [sessionId] })
+      .where('participant.userId', '=', userId)
+      .executeTakeFirst();
+    if (!recipient) return;
     await pushSender.send(userId, { ...CONTENT_BY_KIND[kind], data: { kind, sessionId } });
   },
 });
 
-/** Enqueues those of `pushes` that can be delivered. Call it after writing the participants. */
-export async function enqueueSessionPushes(
-  transaction: Transaction,
-  pushes: readonly SessionPush[],
-): Promise<void> {
-  if (pushes.length === 0) return;
-  const { rows } = await selectEnabledPushes(pushes).execute(transaction);
-  await enqueueJobs(transaction, sessionPushJob, rows);
+/** Adds a job for each recipient, outside the transaction that holds the sessions' locks. */
+export const sessionPushFanOutJob = defineJob({
+  name: 'fan-out-session-pushes',
+  payloadSchema: sessionPushBatchSchema,
+  maxAttemptCount: MAX_ATTEMPT_COUNT,
+  async run({ db }, batch) {
+    const recipients = await selectRecipients(db, batch).execute();
+    const pushes = recipients.map((recipient) => ({ ...recipient, kind: batch.kind }));
+    await enqueueJobs(db, sessionPushJob, pushes);
+  },
+});
+
+/** Notifies the participants of the sessions once `transaction` commits. */
+export async function enqueueSessionPushes(transaction: Transaction, batch: SessionPushBatch) {
+  if (batch.sessionIds.length > 0) await enqueueJobs(transaction, sessionPushFanOutJob, [batch]);
 }

@@ -53,10 +53,8 @@ function createIcebreakerMessage(
   });
 }
 
-function listRevealPushes(transition: LockedTransition) {
-  if (!hasEffect(transition, 'prompted')) return [];
-  const { id: sessionId, participants } = transition.session;
-  return participants.map(({ userId }) => ({ userId, sessionId, kind: 'reveal' as const }));
+function listSessionIds(transitions: readonly LockedTransition[], type: SessionEffect['type']) {
+  return transitions.filter((entry) => hasEffect(entry, type)).map(({ session }) => session.id);
 }
 
 /** Stores and publishes any number of transitions with a constant number of queries. */
@@ -66,7 +64,7 @@ async function storeTransitions(
 ) {
   const seenIdsBySessionId = await loadSeenIcebreakerIds(
     transaction,
-    transitions.filter((entry) => hasEffect(entry, 'icebreaker')).map(({ session }) => session.id),
+    listSessionIds(transitions, 'icebreaker'),
   );
   const messages: MessageRow[] = [];
   const events: (UserEvent | MessageChange)[] = [];
@@ -87,7 +85,10 @@ async function storeTransitions(
     transitions.map(({ session }) => session),
   );
   await insertMessages(transaction, messages);
-  await enqueueSessionPushes(transaction, transitions.flatMap(listRevealPushes));
+  await enqueueSessionPushes(transaction, {
+    kind: 'reveal',
+    sessionIds: listSessionIds(transitions, 'prompted'),
+  });
   await publishEvents(transaction, events);
 }
 
