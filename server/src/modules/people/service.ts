@@ -24,8 +24,9 @@ export async function getProfile(
   userId: string,
 ): Promise<Profile> {
   const { db } = context;
+  // An author's source lists exactly their published posts, and counting it reads only the index.
   const postCount = sql<number>`(
-    select count(*)::integer from posts where author_id = ${userId} and state = 'published'
+    select count(*)::integer from post_sources where source_id = ${userId}
   )`;
   const [profile, interestIds, getPerson] = await Promise.all([
     db
