@@ -3,6 +3,7 @@ import { createNotFoundError } from '../src/errors.js';
 import { defineRoute } from '../src/http/route.js';
 import { emailSchema, signInResultSchema } from '../src/modules/auth/schemas.js';
 import { createEmailIdentity, signIn } from '../src/modules/auth/service.js';
+import { setUserRole } from '../src/modules/moderation/roles.js';
 import type { AdjustableClock } from './adjustable-clock.js';
 import { runSweeps } from './run-sweeps.js';
 import { TEST_LOGINS } from './seed/test-logins.js';
@@ -57,13 +58,7 @@ export function createDevRoutes(
       summary: 'Grant the moderator role to an address',
       access: 'visitor',
       body: emailInputSchema,
-      async handle({ context, body }) {
-        await context.db
-          .updateTable('users')
-          .set({ role: 'moderator' })
-          .where('email', '=', body.email)
-          .execute();
-      },
+      handle: ({ context, body }) => setUserRole(context.db, body.email, 'moderator'),
     }),
     defineRoute({
       method: 'post',

@@ -39,7 +39,7 @@ export function connectDemoClient(token: string, options: DemoClientOptions) {
     return sendText(conversation, `reply-${sequence}`, lines[replyCount++ % lines.length] ?? '');
   }
 
-  async function takeChatTurn({ id: sessionId, messages }: Session): Promise<void> {
+  async function replyInChat({ id: sessionId, messages }: Session): Promise<void> {
     const texts = messages.filter((message) => message.kind === 'text');
     if (!texts.some(({ sender }) => sender === 'me')) {
       await sendText({ sessionId }, 'greeting', SESSION_GREETING);
@@ -56,10 +56,10 @@ export function connectDemoClient(token: string, options: DemoClientOptions) {
   }
 
   /** Acts on the fetched state instead of the event, which stays correct when the clock jumps. */
-  async function takeSessionTurn(sessionId: string): Promise<void> {
+  async function handleSessionState(sessionId: string): Promise<void> {
     const { body: session } = await api.get<Session>(`/sessions/${sessionId}`);
     if (session.state === 'card') await api.post(`/sessions/${sessionId}/start`);
-    if (session.state === 'active') await takeChatTurn(session);
+    if (session.state === 'active') await replyInChat(session);
     if (session.state === 'revealPending') {
       await api.post(`/sessions/${sessionId}/reveal`, { reveal: true });
     }
@@ -69,7 +69,7 @@ export function connectDemoClient(token: string, options: DemoClientOptions) {
   async function handleEvent(event: ServerEvent): Promise<void> {
     if (event.type === 'ready') {
       const { liveSessionId } = (await api.get<MatchStatus>('/match-status')).body;
-      if (liveSessionId) await takeSessionTurn(liveSessionId);
+      if (liveSessionId) await handleSessionState(liveSessionId);
     } else if (event.type === 'session.revealed') {
       await sendText({ threadId: event.threadId }, 'greeting', THREAD_GREETING);
     } else if (event.type === 'dm.message') {
@@ -78,7 +78,7 @@ export function connectDemoClient(token: string, options: DemoClientOptions) {
       await api.post(`/threads/${threadId}/read`, { sequence: message.sequence });
       await sendReply({ threadId }, message, THREAD_REPLIES);
     } else if (event.type !== 'message.ack' && 'sessionId' in event && event.sessionId) {
-      await takeSessionTurn(event.sessionId);
+      await handleSessionState(event.sessionId);
     }
   }
 

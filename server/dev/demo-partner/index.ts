@@ -46,7 +46,7 @@ export function createDemoPartnerSweep(
   options: DemoClientOptions,
 ): Sweep {
   return {
-    name: 'demo-partner',
+    name: 'demoPartner',
     intervalMs: 500,
     async run(context) {
       if (!demoPartner.isEnabled) return;

@@ -1,3 +1,4 @@
+import { createNotFoundError } from '../errors.js';
 import type { Transaction } from './database.js';
 import { isAnyOf } from './expressions.js';
 
@@ -15,6 +16,12 @@ export function lockUsers(transaction: Transaction, userIds: readonly string[]) 
     .orderBy('id')
     .forNoKeyUpdate()
     .execute();
+}
+
+/** Throws the uniform 404 for a user who was suspended or deleted after their token was checked. */
+export async function lockActiveUser(transaction: Transaction, userId: string): Promise<void> {
+  const [user] = await lockUsers(transaction, [userId]);
+  if (user?.status !== 'active') throw createNotFoundError();
 }
 
 /** Serializes every change to a session or thread, to its members' rows and to its messages. */

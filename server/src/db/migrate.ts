@@ -14,7 +14,7 @@ const migrations = Object.fromEntries(
   ]),
 );
 
-/** Applies pending migrations and loads the catalog. Concurrent callers take turns. */
+/** Applies pending migrations and loads the catalog. Concurrent calls are serialized. */
 export async function migrateDatabase(pool: Pool, logger: Logger): Promise<void> {
   const db = createDatabase(pool);
   await db.transaction().execute(async (lockHolder) => {

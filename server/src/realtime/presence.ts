@@ -71,7 +71,7 @@ export async function storePresence(
   await publishPresence(db, distinctIds);
 }
 
-/** Closes the rows of processes that died, and forgets old ones so that no last-seen time remains. */
+/** Closes the rows of terminated processes, and deletes old rows, which hold a last-seen time. */
 export const presenceSweep: Sweep = {
   name: 'presence',
   intervalMs: 3000,

@@ -52,7 +52,11 @@ function packNotifications(notifications: readonly Notification[]): string[] {
 }
 
 /** A payload is a JSON array, prefixed with the id of a process that should ignore it, if any. */
-async function notify(db: Database, notifications: readonly Notification[], prefix = '') {
+async function publishNotifications(
+  db: Database,
+  notifications: readonly Notification[],
+  prefix = '',
+) {
   if (notifications.length === 0) return;
   // JSON has no raw line breaks, so one can separate the payloads.
   const payloads = packNotifications(notifications).join('\n');
@@ -68,11 +72,11 @@ export function parsePayload(payload: string, processId: string): Notification[]
 }
 
 export function publishEvents(db: Database, events: readonly (UserEvent | MessageChange)[]) {
-  return notify(db, events);
+  return publishNotifications(db, events);
 }
 
 export function publishDisconnect(db: Database, disconnect: Disconnect) {
-  return notify(db, [disconnect]);
+  return publishNotifications(db, [disconnect]);
 }
 
 /** For the message path, which delivers to the sockets of its own process directly. */
@@ -81,5 +85,5 @@ export function publishMessagesToOtherProcesses(
   processId: string,
   changes: readonly MessageChange[],
 ) {
-  return notify(db, changes, processId);
+  return publishNotifications(db, changes, processId);
 }

@@ -22,7 +22,7 @@ export class ClientSocket extends WebSocket {
 export class SocketRegistry {
   /** False while events from other processes cannot arrive, and during shutdown. */
   isAccepting = false;
-  /** Counts forced disconnects, so that an authentication can tell that one overtook it. */
+  /** Counts forced disconnects, so that an authentication can detect a concurrent one. */
   disconnectCount = 0;
   private readonly socketsByUserId = new Map<string, ClientSocket[]>();
 

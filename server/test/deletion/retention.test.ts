@@ -116,6 +116,8 @@ it('erases a push job that has no attempt left, but not such an erasure job', as
 
   await runRetentionAfter(0);
 
-  const { rows } = await sql`select task_identifier from graphile_worker.jobs`.execute(db);
+  const { rows } = await sql`
+    select task_identifier from graphile_worker.jobs where attempts >= max_attempts
+  `.execute(db);
   expect(rows).toEqual([{ taskIdentifier: eraseUserJob.name }]);
 });

@@ -11,7 +11,7 @@ import type { Page } from '../support/threads.js';
 
 const server = await setUpTestServer({ environment: { RATE_LIMIT_MULTIPLIER: '100' } });
 
-const tagWith = (...slugs: string[]) => ({ interestIds: slugs.map(getInterestId) });
+const toInterestFields = (...slugs: string[]) => ({ interestIds: slugs.map(getInterestId) });
 const createMembers = () => Promise.all([createMember(server), createMember(server)]);
 const deleteAllPosts = () => server.context.db.deleteFrom('posts').execute();
 const toIds = (posts: Post[]) => posts.map(({ id }) => id);
@@ -41,11 +41,11 @@ describe('GET /feed', () => {
     const stranger = await createMember(server);
     await viewer.put(`/users/${followee.id}/follow`);
     const posts = [
-      await createPost(stranger, tagWith('jazz')),
-      await createPost(followee, tagWith('golf')),
-      await createPost(viewer, tagWith('golf')),
+      await createPost(stranger, toInterestFields('jazz')),
+      await createPost(followee, toInterestFields('golf')),
+      await createPost(viewer, toInterestFields('golf')),
     ];
-    await createPost(stranger, tagWith('golf'));
+    await createPost(stranger, toInterestFields('golf'));
 
     expect(await listPostIds(viewer)).toEqual(toIds(posts).reverse());
   });
@@ -53,7 +53,7 @@ describe('GET /feed', () => {
   it('lists a post once when it matches several sources', async () => {
     const [viewer, author] = await createMembers();
     await viewer.put(`/users/${author.id}/follow`);
-    const { id } = await createPost(author, tagWith('jazz', 'ramen', 'chess'));
+    const { id } = await createPost(author, toInterestFields('jazz', 'ramen', 'chess'));
 
     expect(await listPostIds(viewer)).toEqual([id]);
   });
@@ -112,7 +112,10 @@ describe('GET /feed', () => {
         const expectedIds: string[] = [];
         for (const { authorIndex, tags, delaySeconds } of inputs) {
           server.clock.advance(delaySeconds);
-          const { id } = await createPost(authors[authorIndex] ?? viewer, tagWith(...tags));
+          const { id } = await createPost(
+            authors[authorIndex] ?? viewer,
+            toInterestFields(...tags),
+          );
           const hasViewerInterest = tags.includes('jazz') || tags.includes('ramen');
           if (authorIndex < followeeCount || hasViewerInterest) expectedIds.unshift(id);
         }

@@ -37,7 +37,7 @@ const OWN_ENDINGS: Record<string, Ending> = {
 };
 
 /** Uses every feature of a session, up to the reveal prompt. */
-async function chatUntilPrompt(): Promise<ConnectedSession> {
+async function runSessionUntilPrompt(): Promise<ConnectedSession> {
   const session = await createSession(server, 'active');
   const { first, second, sessionId } = session;
   await second.patch('/me/profile', { isAnonymous: false });
@@ -80,7 +80,7 @@ async function observeEnding(endSession: Ending) {
 it.each(Object.entries({ ...PARTNER_ENDINGS, ...OWN_ENDINGS }))(
   "sends none of the partner's identity in any response or event, up to and after %s",
   async (_name, endSession) => {
-    const session = await chatUntilPrompt();
+    const session = await runSessionUntilPrompt();
     const { first, second, sessionId } = session;
 
     await endSession(session);

@@ -1,7 +1,7 @@
 import type { Context } from '../../context.js';
 import type { Transaction } from '../../db/database.js';
-import { lockUsers } from '../../db/locks.js';
-import { ApiError, createNotFoundError } from '../../errors.js';
+import { lockActiveUser } from '../../db/locks.js';
+import { ApiError } from '../../errors.js';
 import { LIMITS } from '../../limits.js';
 import { publishEvents } from '../../realtime/publish.js';
 import { getInterests } from '../interests/catalog.js';
@@ -74,8 +74,7 @@ async function changeAccount(
   change: (transaction: Transaction) => Promise<void>,
 ): Promise<Account> {
   await context.db.transaction().execute(async (transaction) => {
-    const [user] = await lockUsers(transaction, [userId]);
-    if (user?.status === 'deleted') throw createNotFoundError();
+    await lockActiveUser(transaction, userId);
     await change(transaction);
   });
   return getAccount(context, userId);

@@ -70,7 +70,7 @@ export async function sendSignInCode(context: Context, email: string): Promise<v
   }
 }
 
-/** Counts an attempt on the address's newest code. One UPDATE, so parallel guesses take turns. */
+/** Counts an attempt on the address's newest code, in one UPDATE that serializes parallel ones. */
 export async function consumeSignInCode(context: Context, email: string, code: string) {
   const { db, clock } = context;
   const newestCodeId = db

@@ -6,12 +6,13 @@ import { isAnyOf } from '../../db/expressions.js';
 import { lockConversations, lockUsers } from '../../db/locks.js';
 import { defineJob } from '../../jobs/job.js';
 import { idSchema } from '../../validation.js';
+import { ERASED_MESSAGE_FIELDS } from '../messages/queries.js';
 import { listMembers, publishThreadUpdates } from '../threads/queries.js';
 import { eraseMedia } from './media-erasure.js';
 
 type ErasureStep = (transaction: Transaction, userId: string) => Promise<void>;
 
-/** The user's messages become empty rows, because a conversation's sequence has no gaps. */
+/** Empties the user's messages, and removes their reactions and ice-breaker answers. */
 const eraseMessages: ErasureStep = async (transaction, userId) => {
   const rows = await transaction
     .selectFrom('conversations')
@@ -25,14 +26,7 @@ const eraseMessages: ErasureStep = async (transaction, userId) => {
     .where(isAnyOf('conversationId', conversationIds));
 
   await updateMessages
-    .set({
-      isUnsent: true,
-      body: null,
-      mediaKey: null,
-      replyToId: null,
-      reactions: null,
-      clientMessageId: null,
-    })
+    .set({ ...ERASED_MESSAGE_FIELDS, clientMessageId: null })
     .where('senderId', '=', userId)
     .execute();
   await updateMessages

@@ -1,6 +1,7 @@
 import type { Expression, SqlBool } from 'kysely';
 import type { Context } from '../../context.js';
 import { isAnyOf } from '../../db/expressions.js';
+import { repeatBatches } from '../../jobs/batches.js';
 
 const BATCH_SIZE = 100;
 
@@ -9,9 +10,8 @@ const BATCH_SIZE = 100;
  * interrupted run leaves their rows for the next one. The row locks exclude `attachMedia`.
  */
 export async function eraseMedia(context: Context, condition: Expression<SqlBool>): Promise<void> {
-  let erasedCount;
-  do {
-    erasedCount = await context.db.transaction().execute(async (transaction) => {
+  await repeatBatches(BATCH_SIZE, () =>
+    context.db.transaction().execute(async (transaction) => {
       const rows = await transaction
         .selectFrom('media')
         .select('key')
@@ -24,6 +24,6 @@ export async function eraseMedia(context: Context, condition: Expression<SqlBool
       await context.mediaStore.deleteFiles(keys);
       await transaction.deleteFrom('media').where(isAnyOf('key', keys)).execute();
       return keys.length;
-    });
-  } while (erasedCount > 0);
+    }),
+  );
 }

@@ -2,9 +2,11 @@ import { sql } from 'kysely';
 import { z } from 'zod';
 import { addSeconds, SECONDS_PER_DAY, SECONDS_PER_HOUR } from '../../clock.js';
 import type { Context } from '../../context.js';
+import { repeatBatches } from '../../jobs/batches.js';
 import { defineJob } from '../../jobs/job.js';
 import { LIMITS } from '../../limits.js';
 import { pushModule } from '../push/index.js';
+import { getRecentCutoff } from '../sessions/queries.js';
 import { eraseMedia } from './media-erasure.js';
 
 const HOURLY = '17 * * * *';
@@ -19,9 +21,8 @@ function defineRetentionJob(name: string, run: (context: Context) => Promise<voi
 
 /** A revealed session has only its ice-breakers left, which its Common Card shows. */
 async function eraseOldTranscripts({ db, clock }: Context): Promise<void> {
-  const cutoff = addSeconds(clock.now(), -LIMITS.recentSessionDays * SECONDS_PER_DAY);
-  let sessionCount;
-  do {
+  const cutoff = getRecentCutoff(clock.now());
+  await repeatBatches(TRANSCRIPT_BATCH_SIZE, async () => {
     const { rows } = await sql`
       with expired as (
         update sessions set is_transcript_erased = true
@@ -36,8 +37,8 @@ async function eraseOldTranscripts({ db, clock }: Context): Promise<void> {
       )
       select id from expired
     `.execute(db);
-    sessionCount = rows.length;
-  } while (sessionCount > 0);
+    return rows.length;
+  });
 }
 
 async function eraseExpiredRecords({ db, clock }: Context): Promise<void> {

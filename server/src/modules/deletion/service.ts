@@ -14,7 +14,11 @@ import { refreshThreadAccess } from '../threads/access.js';
 import { eraseUserJob } from './erasure.js';
 
 /** Keeps a suspension in force for a new account with the same `authId`. */
-async function holdSuspension(context: Context, transaction: Transaction, user: Selectable<Users>) {
+async function storeSuspensionHold(
+  context: Context,
+  transaction: Transaction,
+  user: Selectable<Users>,
+) {
   const suspension = getSuspension(context, user);
   if (!suspension || !user.authId) return;
   const hold = { reason: suspension.reason, suspendedUntil: user.suspendedUntil };
@@ -34,7 +38,7 @@ export function deleteAccount(context: Context, userId: string): Promise<void> {
       .selectAll()
       .where('id', '=', userId)
       .executeTakeFirstOrThrow();
-    await holdSuspension(context, transaction, user);
+    await storeSuspensionHold(context, transaction, user);
     await transaction
       .updateTable('users')
       .set({ status: 'deleted', role: 'member', authId: null, email: null, ...NO_SUSPENSION })

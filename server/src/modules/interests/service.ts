@@ -1,12 +1,12 @@
 import type { Context } from '../../context.js';
-import { lockUsers } from '../../db/locks.js';
+import { lockActiveUser } from '../../db/locks.js';
 import { createNotFoundError } from '../../errors.js';
-import { decodeCursor, isBeforeKeyset, toPage } from '../../http/pagination.js';
+import { decodeCursor, isBeforeKeyset } from '../../http/pagination.js';
 import { LIMITS } from '../../limits.js';
 import { publishEvents } from '../../realtime/publish.js';
 import { parseInput } from '../../validation.js';
 import { getAccount } from '../account/service.js';
-import { loadPersons } from '../people/person.js';
+import { loadPersonEntryPage } from '../people/entries.js';
 import { isFollowedBy, isVisibleTo } from '../people/visibility.js';
 import { catalogInterests } from './catalog.js';
 import { listUserInterestIds, setUserInterests } from './membership.js';
@@ -59,11 +59,7 @@ export async function listInterestMembers(
     .orderBy('userId', 'desc')
     .limit(LIMITS.pageSize + 1)
     .execute();
-  const { rows, nextCursor } = toPage(members, LIMITS.pageSize, (member) => member);
-  const userIds = rows.map((row) => row.id);
-  const getPerson = await loadPersons(context, viewerId, userIds, 'public');
-  const items = rows.map(({ id, isFollowing }) => ({ person: getPerson(id), isFollowing }));
-  return { items, nextCursor };
+  return loadPersonEntryPage(context, viewerId, members);
 }
 
 /** Joins or leaves an interest, which edits the user's matching interests. Idempotent. */
@@ -75,8 +71,7 @@ export async function setMembership(
 ) {
   const { id } = getCatalogEntry(interestId);
   await context.db.transaction().execute(async (transaction) => {
-    const [user] = await lockUsers(transaction, [userId]);
-    if (user?.status !== 'active') throw createNotFoundError();
+    await lockActiveUser(transaction, userId);
     const currentIds = await listUserInterestIds(transaction, userId);
     const { interestIds } = parseInput(membershipSchema, {
       interestIds: isMember ? [...currentIds, id] : currentIds.filter((other) => other !== id),

@@ -7,7 +7,7 @@ export const mediaModule: ServerModule = {
   routes: mediaRoutes,
   sweeps: [
     {
-      name: 'deleteStaleStagingDirectories',
+      name: 'staleStagingDirectories',
       intervalMs: STAGING_SWEEP_INTERVAL_MS,
       run: (context) => context.mediaStore.deleteStaleStagingDirectories(),
     },

@@ -53,7 +53,7 @@ async function openHeic(path: string): Promise<Sharp> {
   return sharp(data, { raw: { width, height, channels: 4 } });
 }
 
-function fitWithin(image: Sharp, maxSidePixels: number): Sharp {
+function resizeImage(image: Sharp, maxSidePixels: number): Sharp {
   return image.resize(maxSidePixels, maxSidePixels, { fit: 'inside', withoutEnlargement: true });
 }
 
@@ -62,23 +62,25 @@ async function encodeVariants(path: string, format: PhotoFormat) {
   const source =
     format === 'heic' ? await openHeic(path) : sharp(path, { autoOrient: true, failOn: 'error' });
   // Every variant is encoded from raw pixels, which carry no metadata.
-  const { data, info } = await fitWithin(source, LIMITS.photoMaxSidePixels)
+  const { data, info } = await resizeImage(source, LIMITS.photoMaxSidePixels)
     .raw()
     .toBuffer({ resolveWithObject: true });
   const { width, height, channels } = info;
-  const resize = (maxSidePixels: number) =>
-    fitWithin(sharp(data, { raw: { width, height, channels } }), maxSidePixels).webp(WEBP_OPTIONS);
+  const createVariant = (maxSidePixels: number) =>
+    resizeImage(sharp(data, { raw: { width, height, channels } }), maxSidePixels).webp(
+      WEBP_OPTIONS,
+    );
 
   // The placeholder also stands for a photo that is hidden until tapped, so it shows no detail.
-  const placeholder = await resize(PLACEHOLDER_MAX_SIDE_PIXELS)
+  const placeholder = await createVariant(PLACEHOLDER_MAX_SIDE_PIXELS)
     .blur(PLACEHOLDER_BLUR_SIGMA)
     .toBuffer();
   return {
     width,
     height,
     placeholder: `data:${PHOTO_CONTENT_TYPE};base64,${placeholder.toString('base64')}`,
-    original: await resize(LIMITS.photoMaxSidePixels).toBuffer(),
-    thumbnail: await resize(THUMBNAIL_MAX_SIDE_PIXELS).toBuffer(),
+    original: await createVariant(LIMITS.photoMaxSidePixels).toBuffer(),
+    thumbnail: await createVariant(THUMBNAIL_MAX_SIDE_PIXELS).toBuffer(),
   };
 }
 

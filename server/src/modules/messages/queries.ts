@@ -8,6 +8,15 @@ import type { MessageRow } from './views.js';
 /** A message that is read within this time causes no push notification. */
 const PUSH_DELAY_SECONDS = 3;
 
+/** An unsent or erased message keeps its row, because a conversation's sequence has no gaps. */
+export const ERASED_MESSAGE_FIELDS = {
+  isUnsent: true,
+  body: null,
+  mediaKey: null,
+  replyToId: null,
+  reactions: null,
+};
+
 type MessageFields = Pick<MessageRow, 'sentAt'> &
   Partial<Omit<MessageRow, 'id' | 'conversationId' | 'sequence'>>;
 

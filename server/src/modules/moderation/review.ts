@@ -15,13 +15,13 @@ import {
 const EXCERPT_LENGTH = 200;
 const OTHER_REPORT_MAX_COUNT = 20;
 
-const isRoutine = sql<boolean>`(reports.reason <> 'minor')`;
+const isLowPriority = sql<boolean>`(reports.reason <> 'minor')`;
 
 /** The cursor's report supplies the priority. If it has been erased, the page repeats from `minor`. */
 function isAfterKeyset(keyset: Keyset | undefined) {
   if (!keyset) return sql<boolean>`true`;
-  return sql<boolean>`(${isRoutine}, reports.created_at, reports.id) > (
-    coalesce((select ${isRoutine} from reports where id = ${keyset.id}), false),
+  return sql<boolean>`(${isLowPriority}, reports.created_at, reports.id) > (
+    coalesce((select ${isLowPriority} from reports where id = ${keyset.id}), false),
     ${keyset.time}, ${keyset.id}
   )`;
 }
@@ -44,7 +44,7 @@ export async function listQueue(context: Context, moderatorId: string, cursor: s
     ])
     .where('state', '=', sql.lit('open' as const))
     .where(isAfterKeyset(decodeCursor(cursor)))
-    .orderBy(isRoutine)
+    .orderBy(isLowPriority)
     .orderBy('reports.createdAt')
     .orderBy('reports.id')
     .limit(LIMITS.pageSize + 1)

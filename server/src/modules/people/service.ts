@@ -3,11 +3,12 @@ import type { Context } from '../../context.js';
 import type { Transaction } from '../../db/database.js';
 import { lockUsers } from '../../db/locks.js';
 import { ApiError, createNotFoundError } from '../../errors.js';
-import { decodeCursor, isBeforeKeyset, toPage } from '../../http/pagination.js';
+import { decodeCursor, isBeforeKeyset } from '../../http/pagination.js';
 import { LIMITS } from '../../limits.js';
 import { getInterests } from '../interests/catalog.js';
 import { listUserInterestIds } from '../interests/membership.js';
 import { canMessage } from '../threads/policy.js';
+import { loadPersonEntryPage } from './entries.js';
 import { loadPersons } from './person.js';
 import type { Profile } from './schemas.js';
 import {
@@ -111,15 +112,5 @@ export async function listFollows(
     .orderBy(listedColumn, 'desc')
     .limit(LIMITS.pageSize + 1)
     .execute();
-  const { rows, nextCursor } = toPage(fetchedRows, LIMITS.pageSize, (row) => row);
-  const getPerson = await loadPersons(
-    context,
-    viewerId,
-    rows.map((row) => row.id),
-    'public',
-  );
-  return {
-    items: rows.map(({ id, isFollowing }) => ({ person: getPerson(id), isFollowing })),
-    nextCursor,
-  };
+  return loadPersonEntryPage(context, viewerId, fetchedRows);
 }

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import type { Database } from '../../db/database.js';
 import { createNotFoundError } from '../../errors.js';
+import { isThreadOfPair } from '../threads/queries.js';
 
 // SQL conditions on the user whose id is in `userColumn`, a table-qualified column name.
 
@@ -35,10 +36,8 @@ export function isFollowedBy(viewerId: string, userColumn: string) {
 /** The two users revealed their profiles to each other. */
 export function isMatchOf(viewerId: string, userColumn: string) {
   return sql<boolean>`exists (
-    select from conversations as pair join threads as pair_thread using (id)
-    where pair.kind = 'thread' and pair_thread.origin = 'match'
-      and least(pair.user_a_id, pair.user_b_id) = least(${viewerId}::uuid, ${sql.ref(userColumn)})
-      and greatest(pair.user_a_id, pair.user_b_id) = greatest(${viewerId}::uuid, ${sql.ref(userColumn)})
+    select from conversations join threads using (id)
+    where ${isThreadOfPair(viewerId, sql.ref(userColumn))} and threads.origin = 'match'
   )`;
 }
 

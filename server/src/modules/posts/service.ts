@@ -1,7 +1,7 @@
 import { v7 as createTimeOrderedId } from 'uuid';
 import type { Context } from '../../context.js';
 import type { Database, Transaction } from '../../db/database.js';
-import { lockUsers } from '../../db/locks.js';
+import { lockActiveUser } from '../../db/locks.js';
 import { ApiError, createNotFoundError } from '../../errors.js';
 import { assertInterestsExist } from '../interests/membership.js';
 import { attachMedia, detachMedia } from '../media/attachments.js';
@@ -59,8 +59,7 @@ async function publishPost(context: Context, authorId: string, input: PostInput)
   await context.rateLimiter.consume('post', authorId);
   return context.db.transaction().execute(async (transaction) => {
     // The lock excludes a concurrent retry, suspension or deletion.
-    const [author] = await lockUsers(transaction, [authorId]);
-    if (author?.status !== 'active') throw createNotFoundError();
+    await lockActiveUser(transaction, authorId);
     const existingId = await findPostId(transaction, authorId, input.clientPostId);
     return existingId ?? insertPost(transaction, authorId, input, context.clock.now());
   });

@@ -1,10 +1,9 @@
 import { sql } from 'kysely';
-import { addSeconds, SECONDS_PER_DAY } from '../../clock.js';
 import type { Database } from '../../db/database.js';
 import type { ReportTargetType } from '../../db/schema.generated.js';
 import { createNotFoundError } from '../../errors.js';
-import { LIMITS } from '../../limits.js';
 import { isVisibleTo } from '../people/visibility.js';
+import { getRecentCutoff } from '../sessions/queries.js';
 
 export interface Target {
   type: ReportTargetType;
@@ -57,7 +56,7 @@ function findMessageSender(db: Database, viewerId: string, messageId: string) {
 }
 
 function findSessionPartner(db: Database, viewerId: string, sessionId: string, now: Date) {
-  const cutoff = addSeconds(now, -LIMITS.recentSessionDays * SECONDS_PER_DAY);
+  const cutoff = getRecentCutoff(now);
   return db
     .selectFrom('sessionParticipants')
     .innerJoin('sessions', 'sessions.id', 'sessionParticipants.sessionId')

@@ -11,7 +11,7 @@ export function addressToBoth(session: SessionRecord, event: ServerEvent): UserE
   return listUserIds(session).map((userId) => ({ userId, event }));
 }
 
-/** Decides who learns of an effect. A vote or mute reaches only the devices of its author. */
+/** Selects the recipients of an effect. A vote or mute reaches only the devices of its author. */
 export function toUserEvents(
   session: SessionRecord,
   effect: Exclude<SessionEffect, { type: 'icebreaker' }>,

@@ -1,6 +1,7 @@
 import type { Context } from '../../context.js';
 import type { Transaction } from '../../db/database.js';
 import { lockConversations, type Conversation } from '../../db/locks.js';
+import { repeatBatches } from '../../jobs/batches.js';
 import type { Sweep } from '../../jobs/sweep.js';
 import { publishEvents, type MessageChange, type UserEvent } from '../../realtime/publish.js';
 import { createNextMessage, insertMessages } from '../messages/queries.js';
@@ -165,10 +166,7 @@ function sweepBatch(context: Context): Promise<number> {
 }
 
 export const sessionDeadlineSweep: Sweep = {
-  name: 'session-deadlines',
+  name: 'sessionDeadlines',
   intervalMs: 250,
-  async run(context) {
-    let sessionCount = SWEEP_BATCH_SIZE;
-    while (sessionCount === SWEEP_BATCH_SIZE) sessionCount = await sweepBatch(context);
-  },
+  run: (context) => repeatBatches(SWEEP_BATCH_SIZE, () => sweepBatch(context)),
 };

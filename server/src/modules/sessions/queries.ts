@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { addSeconds, SECONDS_PER_DAY } from '../../clock.js';
 import type { Database, Transaction } from '../../db/database.js';
 import { isAnyOf } from '../../db/expressions.js';
-import type { Keyset } from '../../http/pagination.js';
+import { isBeforeKeyset, type Keyset } from '../../http/pagination.js';
 import { LIMITS } from '../../limits.js';
 import { isConnected } from '../../realtime/presence.js';
 import {
@@ -78,15 +78,13 @@ export function listRecentSessionRows(db: Database, userId: string, now: Date, a
     select from blocks where owner_id = me.user_id and target_id = me.partner_id
       and (blocks.session_id = sessions.id or (blocks.session_id is null and state = 'revealed'))
   )`;
-  const query = selectSessionsOfUser(db, userId)
+  return selectSessionsOfUser(db, userId)
     .select(['me.partnerId', 'me.matchedAt', isBlockedByMe.as('isBlockedByMe')])
     .where('me.matchedAt', '>', getRecentCutoff(now))
+    .where(isBeforeKeyset('me.matchedAt', 'me.sessionId', after))
     .orderBy('me.matchedAt', 'desc')
     .orderBy('me.sessionId', 'desc')
-    .limit(LIMITS.pageSize + 1);
-  if (!after) return query.execute();
-  return query
-    .where(sql<boolean>`(me.matched_at, me.session_id) < (${after.time}, ${after.id})`)
+    .limit(LIMITS.pageSize + 1)
     .execute();
 }
 
@@ -104,7 +102,7 @@ export function lockDueConversations(transaction: Transaction, now: Date, maxCou
     .execute();
 }
 
-/** Stores sessions with their participants, and keeps their conversations in step. */
+/** Stores sessions with their participants, and opens or closes their conversations. */
 export async function updateSessions(transaction: Transaction, sessions: readonly SessionRecord[]) {
   if (sessions.length === 0) return;
   const sessionRows = sessions.map((session) => ({

@@ -108,7 +108,7 @@ async function storeAnswer(
     .set({ details: { ...details, answers } })
     .where('id', '=', row.id)
     .execute();
-  // Whoever has not answered does not even learn that an answer exists.
+  // A participant who has not answered receives no event, so the answer stays undetectable.
   const userIds = listUserIds(session).filter((id) => id in answers);
   await publishEvents(transaction, [{ messageId: row.id, userIds, change: 'updated' }]);
   return null;

@@ -1,4 +1,3 @@
-import { sql } from 'kysely';
 import type { Context } from '../../context.js';
 import type { Database } from '../../db/database.js';
 import { createNotFoundError } from '../../errors.js';
@@ -7,22 +6,19 @@ import { loadMessageViews } from '../messages/views.js';
 import type { HistoryQuery } from './schemas.js';
 
 const { messagePageSize } = LIMITS;
+const FIRST_SEQUENCE = 1;
 
-/** Account deletion leaves gaps, so the bounds come from the rows and not from `last_sequence`. */
-function getSequenceBounds(db: Database, viewerId: string, threadId: string) {
-  const messagesOfThread = sql`from messages where conversation_id = ${threadId}`;
+function getMemberConversation(db: Database, viewerId: string, threadId: string) {
   return db
     .selectFrom('threadMembers')
-    .select([
-      sql<number>`(select coalesce(min(sequence), 0) ${messagesOfThread})`.as('minSequence'),
-      sql<number>`(select coalesce(max(sequence), 0) ${messagesOfThread})`.as('maxSequence'),
-    ])
+    .innerJoin('conversations', 'conversations.id', 'threadMembers.threadId')
+    .select('lastSequence')
     .where('threadId', '=', threadId)
     .where('userId', '=', viewerId)
     .executeTakeFirstOrThrow(createNotFoundError);
 }
 
-async function loadRows(db: Database, threadId: string, query: HistoryQuery, maxSequence: number) {
+async function loadRows(db: Database, threadId: string, query: HistoryQuery, lastSequence: number) {
   const { cursor, afterSequence, aroundSequence } = query;
   const page = db
     .selectFrom('messages')
@@ -37,7 +33,7 @@ async function loadRows(db: Database, threadId: string, query: HistoryQuery, max
     const rows = await page.where('sequence', '>', afterSequence).orderBy('sequence').execute();
     return rows.reverse();
   }
-  return loadUpTo(Math.min(maxSequence, (aroundSequence ?? maxSequence) + messagePageSize / 2));
+  return loadUpTo(Math.min(lastSequence, (aroundSequence ?? lastSequence) + messagePageSize / 2));
 }
 
 /** Returns one page, newest first. `nextCursor` always leads to older messages. */
@@ -48,13 +44,13 @@ export async function listMessages(
   query: HistoryQuery,
 ) {
   const { db } = context;
-  const { minSequence, maxSequence } = await getSequenceBounds(db, viewerId, threadId);
-  const rows = await loadRows(db, threadId, query, maxSequence);
+  const { lastSequence } = await getMemberConversation(db, viewerId, threadId);
+  const rows = await loadRows(db, threadId, query, lastSequence);
   const toMessageView = await loadMessageViews(context, db, rows);
-  const oldestSequence = rows.at(-1)?.sequence ?? minSequence;
+  const oldestSequence = rows.at(-1)?.sequence ?? FIRST_SEQUENCE;
   return {
     items: rows.map((row) => toMessageView(row, viewerId)),
-    nextCursor: oldestSequence > minSequence ? String(oldestSequence) : null,
-    hasNewer: (rows[0]?.sequence ?? maxSequence) < maxSequence,
+    nextCursor: oldestSequence > FIRST_SEQUENCE ? String(oldestSequence) : null,
+    hasNewer: (rows[0]?.sequence ?? lastSequence) < lastSequence,
   };
 }

@@ -4,6 +4,7 @@ import { lockConversations, type Conversation } from '../../db/locks.js';
 import { ApiError, createNotFoundError } from '../../errors.js';
 import { publishEvents } from '../../realtime/publish.js';
 import { detachMedia } from '../media/attachments.js';
+import { ERASED_MESSAGE_FIELDS } from '../messages/queries.js';
 import { reactionsSchema } from '../messages/schemas.js';
 import { findPartnerId } from '../messages/service.js';
 import { loadMessageViews, type MessageRow } from '../messages/views.js';
@@ -42,7 +43,7 @@ async function eraseLockedMessage(
 ): Promise<void> {
   await transaction
     .updateTable('messages')
-    .set({ isUnsent: true, body: null, mediaKey: null, replyToId: null, reactions: null })
+    .set(ERASED_MESSAGE_FIELDS)
     .where('id', '=', message.id)
     .execute();
   if (message.mediaKey) await detachMedia(transaction, [message.mediaKey]);

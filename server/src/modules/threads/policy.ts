@@ -2,15 +2,7 @@ import { sql } from 'kysely';
 import type { Database, Transaction } from '../../db/database.js';
 import { ApiError } from '../../errors.js';
 import { isVisibleTo } from '../people/visibility.js';
-
-/** SQL condition on `conversations`, in the form that its unique pair index serves. */
-export function isThreadOfPair(userId: string, partner: unknown) {
-  return sql<boolean>`(
-    conversations.kind = 'thread'
-    and least(user_a_id, user_b_id) = least(${userId}::uuid, ${partner}::uuid)
-    and greatest(user_a_id, user_b_id) = greatest(${userId}::uuid, ${partner}::uuid)
-  )`;
-}
+import { isThreadOfPair } from './queries.js';
 
 function isFollowerOf(viewerId: string, userColumn: string) {
   return sql<boolean>`exists (

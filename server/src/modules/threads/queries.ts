@@ -2,7 +2,15 @@ import { sql } from 'kysely';
 import type { Database, Transaction } from '../../db/database.js';
 import type { Conversation } from '../../db/locks.js';
 import { publishEvents } from '../../realtime/publish.js';
-import { isThreadOfPair } from './policy.js';
+
+/** SQL condition on `conversations`, in the form that its unique pair index serves. */
+export function isThreadOfPair(userId: string, partner: unknown) {
+  return sql<boolean>`(
+    conversations.kind = 'thread'
+    and least(user_a_id, user_b_id) = least(${userId}::uuid, ${partner}::uuid)
+    and greatest(user_a_id, user_b_id) = greatest(${userId}::uuid, ${partner}::uuid)
+  )`;
+}
 
 export async function findThreadId(db: Database, userId: string, partnerId: string) {
   const row = await db

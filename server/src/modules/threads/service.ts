@@ -46,7 +46,7 @@ export async function openThread(context: Context, viewerId: string, partnerId: 
   return getThread(context, viewerId, threadId);
 }
 
-/** Changes the viewer's own side of a thread. The partner learns nothing of it. */
+/** Changes the viewer's own side of a thread. The partner receives no event. */
 export async function updateThread(
   context: Context,
   viewerId: string,
