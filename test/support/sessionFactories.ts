@@ -1,5 +1,6 @@
 import { LIMITS } from '../../src/services/api/limits.generated';
 import type { Schemas } from '../../src/services/api/types';
+import { buildIcebreakerMessage, buildTextMessage } from './chatFactories';
 import { INTERESTS } from './factories';
 
 type Session = Schemas['Session'];
@@ -66,20 +67,7 @@ export function buildSessionMessage(
   body: string,
   overrides: Partial<Schemas['TextMessage']> = {},
 ): Schemas['TextMessage'] {
-  return {
-    kind: 'text',
-    id: `message-${sequence}`,
-    sequence,
-    sentAt: addSeconds(0),
-    sender: 'partner',
-    clientMessageId: null,
-    body,
-    media: null,
-    replyTo: null,
-    reactions: { me: null, partner: null },
-    isUnsent: false,
-    ...overrides,
-  };
+  return buildTextMessage(sequence, { body, ...overrides });
 }
 
 export function buildSessionIcebreaker(
@@ -87,15 +75,10 @@ export function buildSessionIcebreaker(
   overrides: Partial<Schemas['IcebreakerMessage']> = {},
 ): Schemas['IcebreakerMessage'] {
   return {
-    kind: 'icebreaker',
+    ...buildIcebreakerMessage({ me: null, partner: null }),
     id: `message-${sequence}`,
     sequence,
-    sentAt: addSeconds(0),
     icebreakerId: `icebreaker-${sequence}`,
-    question: 'Would you go to a jazz club alone?',
-    interest: null,
-    position: 1,
-    answers: { me: null, partner: null },
     ...overrides,
   };
 }

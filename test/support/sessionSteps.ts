@@ -1,5 +1,6 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import type { Schemas } from '../../src/services/api/types';
+import { queryClient } from '../../src/services/query/queryClient';
 import { renderApp, server } from '.';
 
 export const COMPOSER_LABEL = 'Message Violet Fox';
@@ -14,6 +15,10 @@ export async function launchIntoSession(session: Schemas['Session']): Promise<vo
   scriptLiveSession(session);
   await renderApp();
   await screen.findByRole('button', { name: 'Chat options' });
+}
+
+export async function waitUntilFetched(): Promise<void> {
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
 }
 
 /** Moves the app's server clock, as any event does. */

@@ -18,6 +18,7 @@ import {
   pressButton,
   setServerTime,
   submitMessage,
+  waitUntilFetched,
 } from '../../../test/support/sessionSteps';
 import { navigationRef } from '../../navigation/navigationRef';
 import { updateProfile } from '../../services/api/account';
@@ -131,7 +132,7 @@ describe('countdown', () => {
     const times = buildChatTimes();
     await launchIntoSession(buildActiveSession({ ...times, messages }));
     await screen.findByText('Second');
-    await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+    await waitUntilFetched();
     // React gives a host element a new props object whenever its component renders.
     const getRowProps = () => texts.map((text): unknown => screen.getByText(text).props);
     const initialProps = getRowProps();

@@ -14,14 +14,14 @@ import {
   pressButton,
   scriptLiveSession,
   setServerTime,
+  waitUntilFetched,
 } from '../../../test/support/sessionSteps';
 import type { Schemas } from '../../services/api/types';
-import { queryClient } from '../../services/query/queryClient';
 import { RECONNECT_TIMEOUT_MS } from '../../services/realtime/realtimeClient';
 
 async function launchAndSettle(session: Schemas['Session']): Promise<void> {
   await launchIntoSession(session);
-  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+  await waitUntilFetched();
 }
 
 it.each([

@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { server } from '../../../test/support';
+import { buildThread } from '../../../test/support/chatFactories';
 import {
   buildActiveSession,
   buildChatTimes,
@@ -10,30 +11,10 @@ import {
 } from '../../../test/support/sessionFactories';
 import { launchIntoSession, pressButton, setServerTime } from '../../../test/support/sessionSteps';
 import { navigationRef } from '../../navigation/navigationRef';
-import type { Schemas } from '../../services/api/types';
 
 const YES_LABEL = 'Yes, reveal my profile';
 const NO_LABEL = 'No, stay anonymous';
-
-const THREAD: Schemas['Thread'] = {
-  id: 'thread-id',
-  origin: 'match',
-  state: 'open',
-  partner: { id: 'partner-id', appearance: 'named', name: 'Theo Lindqvist', photo: null },
-  myHandle: null,
-  sessionId,
-  sharedInterestCount: 2,
-  lastMessage: null,
-  lastMessageAt: null,
-  lastSequence: 0,
-  lastReadSequence: 0,
-  partnerReadSequence: null,
-  partnerReadAt: null,
-  unreadCount: 0,
-  isRequest: false,
-  isMarkedUnread: false,
-  isMuted: false,
-};
+const THREAD = buildThread({ name: 'Theo Lindqvist', origin: 'match', sessionId });
 
 async function launchEnded(): Promise<void> {
   await launchIntoSession(buildActiveSession());

@@ -6,7 +6,12 @@ import {
   buildSession,
   SESSION_ID,
 } from '../../../test/support/sessionFactories';
-import { pressButton, scriptLiveSession, setServerTime } from '../../../test/support/sessionSteps';
+import {
+  pressButton,
+  scriptLiveSession,
+  setServerTime,
+  waitUntilFetched,
+} from '../../../test/support/sessionSteps';
 import type { Schemas } from '../../services/api/types';
 
 const SEARCHING_TEXT = 'Finding your best fit…';
@@ -102,7 +107,11 @@ it('follows a search that another device starts and cancels', async () => {
 
 it('acceptance 12: the orb is disabled offline', async () => {
   await launchHome();
+  // A response still in flight would count as proof of a connection.
+  await waitUntilFetched();
+
   setOffline(true);
+
   await waitFor(() => expect(screen.getByRole('button', { name: 'Find a match' })).toBeDisabled());
   expect(screen.getByText(/You’re offline/)).toBeOnTheScreen();
 });
