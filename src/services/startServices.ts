@@ -5,6 +5,7 @@ import { onRequestSettled, setApiBaseUrl } from './api/client';
 import { useAppearanceStore } from './appearanceStore';
 import { clearAuthSession, onSignOut, restoreAuthSession } from './auth/authSession';
 import { getAuthToken } from './auth/authStore';
+import { startTokenRevocation } from './auth/tokenRevocation';
 import { monitorConnectivity } from './connectivity';
 import type { DeviceServices } from './device/deviceServices';
 import { startLocalMedia } from './media/localMedia';
@@ -21,8 +22,8 @@ import { clearDrafts, useDraftStore } from './threads/draftStore';
 import { subscribeToThreadEvents } from './threads/threadEvents';
 
 /**
- * Restores what the phone has saved, without a request, and connects the services to each other.
- * Resolves to the function that stops them.
+ * Restores what the phone has saved, without waiting for a request, and connects the services to
+ * each other. Resolves to the function that stops them.
  */
 export async function startServices(deviceServices: DeviceServices): Promise<() => void> {
   setApiBaseUrl(deviceServices.getApiBaseUrl());
@@ -45,6 +46,7 @@ export async function startServices(deviceServices: DeviceServices): Promise<() 
     await restoreAuthSession(deviceServices.tokenStore),
     persistQueryCache(),
     monitorConnectivity(),
+    await startTokenRevocation(deviceServices.tokenStore),
     subscribeToThreadEvents(),
     ...monitorAccountStatus(),
     realtimeClient.onResync(() => void resyncQueries()),

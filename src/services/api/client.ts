@@ -10,7 +10,7 @@ const httpClient = axios.create({ timeout: REQUEST_TIMEOUT_MS });
 httpClient.interceptors.request.use(
   (config) => {
     const token = getAuthToken();
-    if (token !== null) config.headers.setAuthorization(`Bearer ${token}`);
+    if (token !== null) config.headers.setAuthorization(`Bearer ${token}`, false);
     return config;
   },
   null,
@@ -33,14 +33,22 @@ export function resolveApiUrl(path: string): string {
   return httpClient.getUri({ url: path });
 }
 
-export const request: RequestFunction = async (method, path, ...options) => {
-  const token = getAuthToken();
+async function reportOutcome<Body>(token: string | null, response: Promise<Body>): Promise<Body> {
   try {
-    const responseBody = await sendRequest(method, path, ...options);
+    const responseBody = await response;
     requestOutcomes.emit({ token, error: null });
     return responseBody;
   } catch (error) {
     if (error instanceof ApiError) requestOutcomes.emit({ token, error });
     throw error;
   }
-};
+}
+
+export const request: RequestFunction = (method, path, ...options) =>
+  reportOutcome(getAuthToken(), sendRequest(method, path, ...options));
+
+/** The one request that is sent with `token` instead of the signed-in account's. */
+export function requestSignOut(token: string): Promise<void> {
+  const headers = { Authorization: `Bearer ${token}` };
+  return reportOutcome(token, sendRequest('post', '/auth/signout', { headers }));
+}

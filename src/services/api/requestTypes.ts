@@ -25,7 +25,7 @@ type BodyOptions<Operation> = Operation extends { requestBody?: never }
 type RequestOptions<Operation> = PathOptions<Operation> &
   QueryOptions<Operation> &
   BodyOptions<Operation> &
-  Pick<AxiosRequestConfig, 'signal' | 'timeout' | 'onUploadProgress'>;
+  Pick<AxiosRequestConfig, 'headers' | 'signal' | 'timeout' | 'onUploadProgress'>;
 
 /** The options argument can be left out when the operation requires nothing. */
 export type RequestArguments<Method extends HttpMethod, Path extends keyof paths> =

@@ -47,6 +47,30 @@ it('signs out without a connection', async () => {
   expect(await findWelcome()).toBeOnTheScreen();
 });
 
+it('revokes the token of an offline sign-out when the connection returns', async () => {
+  await renderApp();
+  server.respond('post', '/auth/signout', undefined);
+  setOffline(true);
+  await act(signOut);
+  expect(await fakeTokenStore.readPendingTokens()).toEqual([TEST_TOKEN]);
+
+  setOffline(false);
+
+  await waitFor(async () => expect(await fakeTokenStore.readPendingTokens()).toEqual([]));
+  expect(server.getRequests('post', '/auth/signout').at(-1)?.token).toBe(TEST_TOKEN);
+});
+
+it('drops an expired pending token at launch without signing the current account out', async () => {
+  await fakeTokenStore.writePendingTokens(['earlier-token']);
+  server.reject('post', '/auth/signout', 401, { code: 'unauthorized' });
+
+  await renderApp();
+
+  await waitFor(async () => expect(await fakeTokenStore.readPendingTokens()).toEqual([]));
+  expect(server.getRequests('post', '/auth/signout')[0]?.token).toBe('earlier-token');
+  expect(await fakeTokenStore.readToken()).toBe(TEST_TOKEN);
+});
+
 it('leaves no cache, saved data or socket of the first account to the second', async () => {
   await renderApp();
   queryClient.setQueryData(['privateNote'], 'first account only');

@@ -1,10 +1,10 @@
 import { createEmitter } from '../../utils/createEmitter';
 import { type AccountState, setCachedAccount } from '../api/account';
-import { ApiError, hasErrorCode } from '../api/ApiError';
-import { request } from '../api/client';
+import { hasErrorCode } from '../api/ApiError';
 import type { TokenStore } from '../device/tokenStore';
 import { queryClient } from '../query/queryClient';
-import { useAuthStore } from './authStore';
+import { getAuthToken, useAuthStore } from './authStore';
+import { revokeToken } from './tokenRevocation';
 
 const signOuts = createEmitter();
 
@@ -45,14 +45,10 @@ function toSuspendedCredentials(error: unknown): Credentials {
 
 /** Revokes the token and erases the account's data from the phone, also without a connection. */
 export async function signOut(): Promise<void> {
-  const revocation = request('post', '/auth/signout');
+  const token = getAuthToken();
+  const revocation = token === null ? undefined : revokeToken(token);
   clearAuthSession();
-  try {
-    await revocation;
-  } catch (error) {
-    // The phone held the only copy of the token, so it is unusable even if it was not revoked.
-    if (!(error instanceof ApiError)) throw error;
-  }
+  await revocation;
 }
 
 /** Erases the account's data from the phone, for a token that the server no longer accepts. */
