@@ -38,7 +38,11 @@ const config: ExpoConfig = {
       monochromeImage: './assets/adaptive-icon-monochrome.png',
       backgroundColor: ICON_BACKGROUND_COLOR,
     },
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    // Libraries declare these for overlays and scheduled notifications, which the app lacks.
+    blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.RECEIVE_BOOT_COMPLETED',
+    ],
   },
   plugins: [
     'expo-apple-authentication',
