@@ -1,6 +1,6 @@
 import type { StackCardStyleInterpolator, StackNavigationOptions } from '@react-navigation/stack';
 import type { ReactNode } from 'react';
-import { Animated, Easing } from 'react-native';
+import { Animated, Easing, Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { motion, spacing } from '../design-system';
 import { Stack } from './Stack';
@@ -29,6 +29,8 @@ const interpolateFadeAndSlide: StackCardStyleInterpolator = ({
 
 const screenOptions: StackNavigationOptions = {
   headerShown: false,
+  // By default, turning the animation off for Reduce Motion also turns swipe-back off.
+  gestureEnabled: Platform.OS === 'ios',
   cardStyle: { flex: 1 },
   cardStyleInterpolator: interpolateFadeAndSlide,
   transitionSpec: { open: transition, close: transition },

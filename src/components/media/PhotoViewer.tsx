@@ -1,9 +1,9 @@
 import { StatusBar } from 'expo-status-bar';
-import { useState } from 'react';
-import { Modal, useWindowDimensions, View } from 'react-native';
+import { useEffect, useState } from 'react';
+import { Keyboard, Modal, useWindowDimensions, View } from 'react-native';
 import { FlatList, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles, IconButton, spacing, Text } from '../../design-system';
 import type { DisplayMedia } from '../../services/media/localMedia';
 import { getAspectRatio, getMediaId } from '../../services/media/mediaSources';
@@ -17,7 +17,27 @@ interface PhotoViewerProps {
 }
 
 /** Full-screen photos: swipe sideways to page, pinch or double-tap to zoom, swipe down to close. */
-export function PhotoViewer({ photos, initialIndex, onClose }: PhotoViewerProps) {
+export function PhotoViewer(props: PhotoViewerProps) {
+  useEffect(() => {
+    Keyboard.dismiss();
+  }, []);
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      onRequestClose={props.onClose}
+    >
+      {/* The modal covers the window, so the insets of the screen below do not apply. */}
+      <SafeAreaProvider>
+        <PhotoPager {...props} />
+      </SafeAreaProvider>
+    </Modal>
+  );
+}
+
+function PhotoPager({ photos, initialIndex, onClose }: PhotoViewerProps) {
   const styles = useStyles();
   const { width, height } = useWindowDimensions();
   const top = useSafeAreaInsets().top + spacing.sm;
@@ -27,50 +47,42 @@ export function PhotoViewer({ photos, initialIndex, onClose }: PhotoViewerProps)
   const fadeStyle = useAnimatedStyle(() => ({ opacity: 1 - dismissProgress.get() }));
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      onRequestClose={onClose}
-    >
-      <GestureHandlerRootView onAccessibilityEscape={onClose} style={styles.root}>
-        <StatusBar style="light" />
-        <Animated.View style={[styles.backdrop, fadeStyle]} />
-        <FlatList
-          horizontal
-          pagingEnabled
-          data={photos}
-          keyExtractor={getMediaId}
-          initialScrollIndex={initialIndex}
-          getItemLayout={(_, index) => ({ index, length: width, offset: width * index })}
-          scrollEnabled={!isZoomed && photos.length > 1}
-          showsHorizontalScrollIndicator={false}
-          onScroll={({ nativeEvent }) =>
-            setCurrentIndex(Math.round(nativeEvent.contentOffset.x / width))
-          }
-          renderItem={({ item, index }) => (
-            <ZoomablePhoto
-              photo={item}
-              label={`Full-screen photo ${index + 1} of ${photos.length}`}
-              viewport={{ width, height }}
-              isZoomed={isZoomed}
-              dismissProgress={dismissProgress}
-              onZoomChange={setIsZoomed}
-              onDismiss={onClose}
-            />
-          )}
-        />
-        <Animated.View style={[styles.header, { top }, fadeStyle]}>
-          <IconButton icon="x" variant="media" accessibilityLabel="Close photo" onPress={onClose} />
-          {photos.length > 1 && (
-            <Text variant="label" color="onMedia" style={styles.counter}>
-              {currentIndex + 1} of {photos.length}
-            </Text>
-          )}
-        </Animated.View>
-      </GestureHandlerRootView>
-    </Modal>
+    <GestureHandlerRootView onAccessibilityEscape={onClose} style={styles.root}>
+      <StatusBar style="light" />
+      <Animated.View style={[styles.backdrop, fadeStyle]} />
+      <FlatList
+        horizontal
+        pagingEnabled
+        data={photos}
+        keyExtractor={getMediaId}
+        initialScrollIndex={initialIndex}
+        getItemLayout={(_, index) => ({ index, length: width, offset: width * index })}
+        scrollEnabled={!isZoomed && photos.length > 1}
+        showsHorizontalScrollIndicator={false}
+        onScroll={({ nativeEvent }) =>
+          setCurrentIndex(Math.round(nativeEvent.contentOffset.x / width))
+        }
+        renderItem={({ item, index }) => (
+          <ZoomablePhoto
+            photo={item}
+            label={`Full-screen photo ${index + 1} of ${photos.length}`}
+            viewport={{ width, height }}
+            isZoomed={isZoomed}
+            dismissProgress={dismissProgress}
+            onZoomChange={setIsZoomed}
+            onDismiss={onClose}
+          />
+        )}
+      />
+      <Animated.View style={[styles.header, { top }, fadeStyle]}>
+        <IconButton icon="x" variant="media" accessibilityLabel="Close photo" onPress={onClose} />
+        {photos.length > 1 && (
+          <Text variant="label" color="onMedia" style={styles.counter}>
+            {currentIndex + 1} of {photos.length}
+          </Text>
+        )}
+      </Animated.View>
+    </GestureHandlerRootView>
   );
 }
 

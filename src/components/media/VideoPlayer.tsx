@@ -66,7 +66,9 @@ function ActiveVideo({ media, isOnScreen, onError }: ActiveVideoProps) {
   const wasOnScreenRef = useRef(isOnScreen);
 
   useEventListener(player, 'statusChange', ({ status }) => status === 'error' && onError());
-  useEffect(() => player.play(), [player]);
+  useEffect(() => {
+    player.play();
+  }, [player]);
   useEffect(() => {
     if (wasOnScreenRef.current && !isOnScreen) player.pause();
     wasOnScreenRef.current = isOnScreen;

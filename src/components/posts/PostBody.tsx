@@ -10,10 +10,15 @@ const LONG_TEXT_LENGTH = 320;
 export function PostBody({ postId, body }: { postId: string; body: string }) {
   const [isExpanded, setIsExpanded] = useRecyclingState(false, [postId]);
   const isLong = body.length > LONG_TEXT_LENGTH || body.split('\n').length > COLLAPSED_LINE_COUNT;
+  const isCollapsed = isLong && !isExpanded;
   const toggleLabel = isExpanded ? 'Show less' : 'Show more';
   return (
     <View>
-      <Text selectable numberOfLines={isLong && !isExpanded ? COLLAPSED_LINE_COUNT : undefined}>
+      {/* On Android, selectable text scrolls instead of ending in an ellipsis. */}
+      <Text
+        selectable={!isCollapsed}
+        numberOfLines={isCollapsed ? COLLAPSED_LINE_COUNT : undefined}
+      >
         {body}
       </Text>
       {isLong && (

@@ -34,10 +34,10 @@ export const typography = {
   /** The wordmark on Welcome. */
   hero: createTextStyle('CrimsonPro_600SemiBold', 68, 76, -2),
   /** Aliases and big moments. */
-  display: createTextStyle('CrimsonPro_600SemiBold', 38, 40, -0.8),
+  display: createTextStyle('CrimsonPro_600SemiBold', 38, 42, -0.8),
   /** The wordmark in a header. */
   wordmark: createTextStyle('CrimsonPro_600SemiBold', 30, 36, -0.8),
-  question: createTextStyle('CrimsonPro_600SemiBold', 25, 27, -0.2),
+  question: createTextStyle('CrimsonPro_600SemiBold', 25, 28, -0.2),
   title: createTextStyle('Inter_700Bold', 26, 32, -0.7),
   heading: createTextStyle('Inter_600SemiBold', 19, 25, -0.4),
   countdown: { ...createTextStyle('Inter_600SemiBold', 19, 25, -0.4), ...tabularDigits },
