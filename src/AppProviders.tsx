@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { QueryClientProvider } from '@tanstack/react-query';
 import type { PropsWithChildren } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -7,7 +6,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { PermissionSheetHost } from './components/media/PermissionSheet';
 import { AccountProvider } from './contexts/AccountContext';
 import { DeviceServicesContext, useDeviceServices } from './contexts/DeviceServicesContext';
-import { ErrorBoundary, ThemeProvider, ToastHost } from './design-system';
+import { ErrorBoundary, SheetProvider, ThemeProvider, ToastHost } from './design-system';
 import { useAppStartup } from './hooks/useAppStartup';
 import { useSystemAppearance } from './hooks/useSystemAppearance';
 import { NavigationProvider } from './navigation/NavigationProvider';
@@ -42,15 +41,15 @@ function StartedProviders({ children }: PropsWithChildren) {
   useSystemAppearance();
   if (!isReady) return null;
 
-  // Sheets render at BottomSheetModalProvider, so it is inside every context that they read.
+  // Sheets render at SheetProvider, so it is inside every context that they read.
   return (
     <QueryClientProvider client={queryClient}>
       <AccountProvider>
         <NavigationProvider>
-          <BottomSheetModalProvider>
+          <SheetProvider>
             {children}
             <PermissionSheetHost />
-          </BottomSheetModalProvider>
+          </SheetProvider>
         </NavigationProvider>
       </AccountProvider>
       <ToastHost />

@@ -29,6 +29,7 @@ export { Spinner } from './components/atoms/Spinner';
 export { Tag } from './components/atoms/Tag';
 export { Text } from './components/atoms/Text';
 export { Touchable, getHitSlop } from './components/atoms/Touchable';
+export { useAnnouncement } from './components/atoms/useAnnouncement';
 export { useOscillation } from './components/atoms/useOscillation';
 
 export { Banner } from './components/molecules/Banner';
@@ -52,6 +53,7 @@ export { FormScrollView } from './components/organisms/FormScrollView';
 export { ORB_RING_RATIO, Orb } from './components/organisms/Orb';
 export { Screen } from './components/organisms/Screen';
 export { Sheet } from './components/organisms/Sheet';
+export { SheetProvider } from './components/organisms/SheetProvider';
 export { SpherePair } from './components/organisms/SpherePair';
 export { TabBar, useTabBarInset } from './components/organisms/TabBar';
 export { showToast, ToastHost } from './components/organisms/ToastHost';

@@ -22,7 +22,10 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 50 }),
 }));
 
-jest.mock('@gorhom/bottom-sheet', () => jest.requireActual<object>('@gorhom/bottom-sheet/mock'));
+jest.mock(
+  '@gorhom/bottom-sheet',
+  () => jest.requireActual<{ bottomSheetMock: object }>('./mocks/bottomSheet').bottomSheetMock,
+);
 jest.mock('expo-font', () => ({
   ...jest.requireActual<object>('expo-font'),
   isLoaded: () => true,

@@ -160,7 +160,7 @@ function LengthCounter({ remainingCount }: { remainingCount: number }) {
     <Text
       variant="captionStrong"
       color={isOverLimit ? 'danger' : 'secondary'}
-      aria-live="polite"
+      role={isOverLimit ? 'alert' : undefined}
       aria-label={`${count} ${unit} ${isOverLimit ? 'too many' : 'left'}`}
     >
       {remainingCount}

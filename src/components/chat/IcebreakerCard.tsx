@@ -1,6 +1,6 @@
 import { useRecyclingState } from '@shopify/flash-list';
-import { useEffect, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import {
   Button,
@@ -25,9 +25,13 @@ const formatAnswer = (answer: boolean) => (answer ? 'yes' : 'no');
 
 /** A question with Yes and No. It becomes a summary once both answered, and when read-only. */
 export function IcebreakerCard({ message }: { message: Icebreaker }) {
-  const { onAnswerIcebreaker } = useChatContext();
+  const { onAnswerIcebreaker, partnerName } = useChatContext();
   const isOpen = onAnswerIcebreaker !== undefined && message.answers.partner === null;
-  const flipStyle = useFlipStyle(message.id, isOpen);
+  const flipStyle = useFlipStyle(message.id, isOpen, () => {
+    const { partner } = message.answers;
+    if (partner === null) return;
+    AccessibilityInfo.announceForAccessibility(`${partnerName} said ${formatAnswer(partner)}`);
+  });
   return (
     <Animated.View style={[styles.row, flipStyle]}>
       {isOpen ? (
@@ -43,11 +47,13 @@ export function IcebreakerCard({ message }: { message: Icebreaker }) {
 }
 
 /** Flips the card when its question closes, but not when the list recycles it for another one. */
-function useFlipStyle(messageId: string, isOpen: boolean) {
+function useFlipStyle(messageId: string, isOpen: boolean, onFlip: () => void) {
+  const handleFlip = useEffectEvent(onFlip);
   const progress = useSharedValue(1);
   const openMessageIdRef = useRef<string | null>(null);
   useEffect(() => {
     if (!isOpen && openMessageIdRef.current === messageId) {
+      handleFlip();
       progress.set(0);
       progress.set(withTiming(1, { duration: motion.screenDurationMs }));
     }
@@ -112,7 +118,7 @@ function OpenQuestion({ message, onAnswer }: OpenQuestionProps) {
           <Chip tone="blue" icon="check" label={`You said ${formatAnswer(ownAnswer)}`} />
         </View>
       )}
-      <Text variant="caption" color="secondary" aria-live="polite">
+      <Text variant="caption" color="secondary" role={ownAnswer === null ? undefined : 'status'}>
         {ownAnswer === null
           ? 'Answers show once you have both picked.'
           : `Waiting for ${partnerName}…`}
@@ -125,7 +131,7 @@ function AnswerSummary({ message }: { message: Icebreaker }) {
   return (
     <Card variant="surface" style={styles.summary}>
       <Text variant="label">{message.question}</Text>
-      <View style={styles.line} aria-live="polite">
+      <View style={styles.line}>
         <AnswerChips {...message.answers} />
       </View>
     </Card>

@@ -90,7 +90,7 @@ function OpeningLine({ interest, onChoose, onBack }: OpeningLineProps) {
     <>
       <Entrance style={styles.openingLine}>
         <InterestChip label={interest.name} category={interest.category} />
-        <Text aria-live="polite" variant="question" align="center">
+        <Text role="status" variant="question" align="center">
           {interest.openingLine}
         </Text>
         <Text variant="caption" color="secondary" align="center">

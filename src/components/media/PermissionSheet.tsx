@@ -31,7 +31,7 @@ function closePermissionSheet(): void {
   useDenialStore.setState({ permission: null });
 }
 
-/** Mount it once, inside `BottomSheetModalProvider`. */
+/** Mount it once, inside `SheetProvider`. */
 export function PermissionSheetHost() {
   const { openSystemSettings } = useDeviceServices();
   const permission = useDenialStore((state) => state.permission);

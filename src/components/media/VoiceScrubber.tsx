@@ -45,7 +45,8 @@ export function VoiceScrubber(props: VoiceScrubberProps) {
     <GestureDetector gesture={Gesture.Race(drag, longPress, tap)} touchAction="pan-y">
       <View
         accessible
-        role="slider"
+        // iOS derives no trait from role="slider".
+        accessibilityRole="adjustable"
         aria-label="Playback position"
         aria-valuetext={`${formatDuration(positionSec)} of ${formatDuration(durationSec)}`}
         accessibilityActions={ACCESSIBILITY_ACTIONS}

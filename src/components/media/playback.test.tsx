@@ -98,12 +98,12 @@ test('seeks with the screen reader’s adjust action', async () => {
   await pressButton('Play voice note, 0:24');
   reportStatus({ playing: true, currentTime: 3 });
 
-  fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
+  fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
     nativeEvent: { actionName: 'increment' },
   });
 
   expect(getAudioPlayer(0).seekTo).toHaveBeenCalledWith(8);
-  expect(screen.getByRole('slider')).toHaveAccessibilityValue({ text: '0:08 of 0:24' });
+  expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ text: '0:08 of 0:24' });
 });
 
 test('cycles through the playback speeds', async () => {

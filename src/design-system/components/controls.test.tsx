@@ -1,5 +1,16 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { Avatar, Badge, Button, InterestChip, ListRow, SearchField, TabBar, TextField } from '..';
+import { AccessibilityInfo } from 'react-native';
+import {
+  Avatar,
+  Badge,
+  Button,
+  InterestChip,
+  ListRow,
+  PersonRow,
+  SearchField,
+  TabBar,
+  TextField,
+} from '..';
 
 it('ignores a press on a loading button', () => {
   const onPress = jest.fn();
@@ -73,4 +84,25 @@ it.each([
   render(<Avatar name={name} appearance="named" />);
 
   expect(screen.getByText(expectedInitials, { includeHiddenElements: true })).toBeOnTheScreen();
+});
+
+it('offers a long press to screen readers as an action', () => {
+  const onLongPress = jest.fn();
+  render(
+    <PersonRow name="Theo" appearance="named" onPress={jest.fn()} onLongPress={onLongPress} />,
+  );
+  const row = screen.getByRole('button', { name: 'Theo' });
+
+  fireEvent(row, 'accessibilityAction', { nativeEvent: { actionName: 'longpress' } });
+
+  expect(row).toHaveProp('accessibilityActions', [{ name: 'longpress', label: 'More options' }]);
+  expect(onLongPress).toHaveBeenCalledTimes(1);
+});
+
+it('announces the error of a field when it appears', () => {
+  render(<TextField label="Your name" />);
+
+  screen.rerender(<TextField label="Your name" error="Too short." />);
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Too short.');
 });

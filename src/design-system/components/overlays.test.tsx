@@ -1,8 +1,16 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { useState } from 'react';
 import { AccessibilityInfo, BackHandler } from 'react-native';
-import { ActionSheet, ConfirmSheet, ErrorBoundary, Sheet, showToast, Text, ToastHost } from '..';
+import {
+  ActionSheet,
+  ConfirmSheet,
+  ErrorBoundary,
+  Sheet,
+  SheetProvider,
+  showToast,
+  Text,
+  ToastHost,
+} from '..';
 
 afterEach(() => {
   jest.useRealTimers();
@@ -12,7 +20,7 @@ function BlockFlow() {
   const [openSheet, setOpenSheet] = useState<'menu' | 'confirmation' | null>('menu');
   const closeSheet = () => setOpenSheet(null);
   return (
-    <BottomSheetModalProvider>
+    <SheetProvider>
       <ActionSheet
         isOpen={openSheet === 'menu'}
         onClose={closeSheet}
@@ -26,7 +34,7 @@ function BlockFlow() {
         confirmLabel="Yes, block"
         onConfirm={closeSheet}
       />
-    </BottomSheetModalProvider>
+    </SheetProvider>
   );
 }
 
@@ -50,7 +58,7 @@ it.each([
     const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
     const onClose = jest.fn();
     render(<Sheet isOpen isDismissible={isDismissible} onClose={onClose} />, {
-      wrapper: BottomSheetModalProvider,
+      wrapper: SheetProvider,
     });
 
     const isHandled = addEventListener.mock.lastCall?.[1]({
@@ -62,6 +70,30 @@ it.each([
     expect(onClose).toHaveBeenCalledTimes(expectedCallCount);
   },
 );
+
+function SheetOverText({ isOpen }: { isOpen: boolean }) {
+  return (
+    <SheetProvider>
+      <Text>Behind</Text>
+      <Sheet isOpen={isOpen} title="Options" onClose={jest.fn()} />
+    </SheetProvider>
+  );
+}
+
+it('hides the screen from screen readers only while a sheet is open', () => {
+  render(<SheetOverText isOpen />);
+  expect(screen.getByRole('heading', { name: 'Options' })).toBeOnTheScreen();
+  expect(screen.queryByText('Behind')).toBeNull();
+
+  screen.rerender(<SheetOverText isOpen={false} />);
+
+  expect(screen.getByText('Behind')).toBeOnTheScreen();
+});
+
+it('announces the title of a sheet that opens', () => {
+  render(<SheetOverText isOpen />);
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Options');
+});
 
 it('announces a toast', () => {
   render(<ToastHost />);

@@ -13,6 +13,7 @@ import {
   spacing,
   Text,
   useTabBarInset,
+  useAnnouncement,
 } from '../../design-system';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { LIMITS } from '../../services/api/limits.generated';
@@ -51,6 +52,7 @@ export function HomeScreen() {
   const cancelSearch = useCancelSearch();
   const introduction = useIntroduction(startSearch.mutate);
   const { title, message } = TEXTS[search.phase];
+  useAnnouncement(search.phase === 'searching' || search.phase === 'expired' ? title : undefined);
   const editInterests = () => navigation.navigate('EditInterests');
 
   function handleOrbPress(): void {
@@ -81,7 +83,7 @@ export function HomeScreen() {
           isOnline={isOnline}
           onPress={handleOrbPress}
         />
-        <View aria-live="polite" style={styles.texts}>
+        <View style={styles.texts}>
           <Text role="heading" variant="heading" align="center">
             {title}
           </Text>

@@ -37,7 +37,7 @@ export function MatchListeners() {
 function LiveSessionListener({ sessionId }: { sessionId: string }) {
   const { data: session, refetch } = useQuery(sessionQueryOptions(sessionId));
   useDeadlineResync(session ? getSessionDeadline(session) : null, refetch);
-  useTimeWarningFeedback(session?.state === 'active' ? session.endsAt : null);
+  useTimeWarningFeedback(sessionId, session?.state === 'active' ? session.endsAt : null);
 
   useEffect(() => {
     Keyboard.dismiss();

@@ -13,11 +13,14 @@ import { motion } from '../../tokens/motion';
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 const PRESSED_OPACITY = 0.8;
 const DISABLED_OPACITY = 0.36;
+const LONG_PRESS_ACTIONS = [{ name: 'longpress', label: 'More options' }];
 
 interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
   accessibilityLabel: string;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
+  /** Also offered to screen readers, as the action "More options". */
+  onLongPress?: () => void;
 }
 
 /**
@@ -31,6 +34,7 @@ export function Touchable({
   style,
   onPressIn,
   onPressOut,
+  onLongPress,
   ...pressableProps
 }: TouchableProps) {
   const pressProgress = useSharedValue(0);
@@ -49,6 +53,9 @@ export function Touchable({
       role={role}
       aria-label={accessibilityLabel}
       disabled={disabled}
+      accessibilityActions={onLongPress && LONG_PRESS_ACTIONS}
+      onAccessibilityAction={onLongPress}
+      onLongPress={onLongPress}
       onPressIn={(event) => {
         animatePress(1);
         onPressIn?.(event);

@@ -30,8 +30,7 @@ export function Banner({ tone, message, icon = tones[tone].icon, action, style }
     <View style={[styles.banner, { backgroundColor: fill }, style]}>
       <Icon name={icon} pastel={pastel} size={16} />
       <Text
-        role={tone === 'info' ? undefined : 'alert'}
-        aria-live="polite"
+        role={tone === 'info' ? 'status' : 'alert'}
         variant="chip"
         style={[styles.message, { color: text }]}
       >

@@ -96,13 +96,7 @@ export function TextField({
       {(hasError || hint !== undefined || counter) && (
         <View style={styles.footer}>
           {hasError ? (
-            <Text
-              role="alert"
-              aria-live="polite"
-              variant="caption"
-              color="danger"
-              style={styles.message}
-            >
+            <Text role="alert" variant="caption" color="danger" style={styles.message}>
               {error}
             </Text>
           ) : (

@@ -7,11 +7,12 @@ import {
 } from '@gorhom/bottom-sheet';
 import { useEffect, useLayoutEffect, useRef, type PropsWithChildren } from 'react';
 import { BackHandler, Keyboard, View, type StyleProp, type ViewStyle } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles } from '../../theme/createStyles';
 import { spacing } from '../../tokens/layout';
 import { motion } from '../../tokens/motion';
 import { Text } from '../atoms/Text';
+import { useAnnouncement } from '../atoms/useAnnouncement';
+import { useSheetRegistration } from './SheetProvider';
 import { useBottomOffset } from './useBottomOffset';
 
 const ANIMATION_CONFIG = { duration: motion.screenDurationMs };
@@ -28,7 +29,7 @@ interface SheetProps extends PropsWithChildren {
 
 /**
  * A modal bottom sheet as tall as its content, with a gutter. Children render in the portal of
- * `BottomSheetModalProvider`, so they see only the contexts above that provider.
+ * `SheetProvider`, so they see only the contexts above that provider.
  */
 export function Sheet({ isOpen, ...sheetProps }: SheetProps) {
   // On unmount the portal keeps the last content for the duration of the closing animation.
@@ -43,9 +44,10 @@ function PresentedSheet({
   children,
 }: Omit<SheetProps, 'isOpen'>) {
   const styles = useStyles();
-  const topInset = useSafeAreaInsets().top + spacing.lg;
+  const topInset = useSheetRegistration().windowTopInset + spacing.lg;
   const paddingBottom = useBottomOffset();
   const modalRef = useRef<BottomSheetModal>(null);
+  useAnnouncement(title);
 
   useLayoutEffect(() => {
     const modal = modalRef.current;

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import type { PastelName } from '../../tokens/colors';
@@ -47,7 +47,6 @@ export function ToastHost() {
 
   useEffect(() => {
     if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(toast.message);
     const timer = setTimeout(
       dismissToast,
       toast.action ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS,

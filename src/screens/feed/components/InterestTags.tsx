@@ -45,7 +45,7 @@ export function InterestTags({ selectedIds, error }: InterestTagsProps) {
         detail={`Pick ${LIMITS.postInterestMinCount}–${LIMITS.postInterestMaxCount}`}
       />
       {error && (
-        <Text role="alert" aria-live="polite" variant="caption" color="danger">
+        <Text role="alert" variant="caption" color="danger">
           {error}
         </Text>
       )}

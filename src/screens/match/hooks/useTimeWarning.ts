@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { haptics } from '../../../design-system';
 import { TIME_WARNINGS } from '../countdown';
+import { isSessionOnScreen } from '../sessionNavigation';
 import { useHasPassed } from './useServerTime';
 
 /** Returns the latest warning that is due for a chat that ends at `endsAt`. */
@@ -14,11 +15,12 @@ export function useTimeWarning(endsAt: string | null) {
 }
 
 /** Gives a haptic and an announcement once for each warning. */
-export function useTimeWarningFeedback(endsAt: string | null): void {
+export function useTimeWarningFeedback(sessionId: string, endsAt: string | null): void {
   const warning = useTimeWarning(endsAt);
   useEffect(() => {
     if (!warning) return;
     haptics.warning();
-    AccessibilityInfo.announceForAccessibility(warning.message);
-  }, [warning]);
+    // On the session's screen, the banner announces the warning.
+    if (!isSessionOnScreen(sessionId)) AccessibilityInfo.announceForAccessibility(warning.message);
+  }, [sessionId, warning]);
 }

@@ -20,7 +20,7 @@ export function InterestsFooter({ selectedCount, isSaving, onSave }: InterestsFo
   const isOnline = useIsOnline();
   return (
     <>
-      <Text aria-live="polite" variant="caption" color="secondary" align="center">
+      <Text role="status" variant="caption" color="secondary" align="center">
         {describeSelection(selectedCount)}
       </Text>
       <Button

@@ -14,6 +14,7 @@ import {
   sizes,
   spacing,
   Text,
+  useAnnouncement,
 } from '../../../../design-system';
 import { startSession } from '../../../../services/api/sessions';
 import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
@@ -33,6 +34,7 @@ export function CardView({ session, onOpenSheet }: SessionViewProps) {
   const isDense = isCompact || session.sharedInterests.length > SPACIOUS_MAX_INTEREST_COUNT;
   const denseSpheresWidth = isCompact ? SPHERES_WIDTHS.small : SPHERES_WIDTHS.medium;
   const readyNotice = <ReadyNotice partnerAlias={partnerAlias} isReady={ready.partner} />;
+  useAnnouncement(`You matched with ${partnerAlias}`);
   const start = useMutation({
     mutationFn: () => startSession(session.id),
     onMutate: haptics.light,
@@ -80,11 +82,12 @@ export function CardView({ session, onOpenSheet }: SessionViewProps) {
 
 function ReadyNotice({ partnerAlias, isReady }: { partnerAlias: string; isReady: boolean }) {
   return (
-    <View aria-live="polite" style={styles.readySlot}>
+    <View style={styles.readySlot}>
       {isReady && (
         <Entrance style={styles.ready}>
           <Icon name="check-circle" color="success" size={sizes.iconSmall} />
           <Text
+            role="status"
             variant="labelSmall"
             color="success"
             style={styles.readyText}

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
-import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import {
   Button,
   Card,
@@ -12,6 +11,7 @@ import {
   spacing,
   Sphere,
   Text,
+  useAnnouncement,
 } from '../../../../design-system';
 import { useIsOnline } from '../../../../hooks/useIsOnline';
 import type { Schemas } from '../../../../services/api/types';
@@ -59,7 +59,7 @@ export function EndedView({ session, onOpenSheet }: SessionViewProps) {
   const startSearch = useStartSearch();
   const isCompact = useIsCompactHeight();
 
-  useEffect(() => AccessibilityInfo.announceForAccessibility('Session ended'), []);
+  useAnnouncement('Session ended');
 
   function searchAgain(): void {
     startSearch.mutate(undefined, {

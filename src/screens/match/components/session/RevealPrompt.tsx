@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { AccessibilityInfo, Keyboard, ScrollView, View } from 'react-native';
+import { Keyboard, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PersonAvatar } from '../../../../components/PersonAvatar';
 import { showErrorToast } from '../../../../components/showErrorToast';
@@ -16,6 +16,7 @@ import {
   SpherePair,
   Text,
   useBottomOffset,
+  useAnnouncement,
 } from '../../../../design-system';
 import { voteOnReveal } from '../../../../services/api/sessions';
 import type { Schemas } from '../../../../services/api/types';
@@ -40,8 +41,8 @@ export function RevealPrompt({ session }: { session: Schemas['Session'] }) {
 
   useEffect(() => {
     Keyboard.dismiss();
-    AccessibilityInfo.announceForAccessibility('Time’s up. Reveal profile?');
   }, []);
+  useAnnouncement('Time’s up. Reveal profile?');
 
   return (
     <>

@@ -1,9 +1,17 @@
 import { StackActions, useIsFocused, useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useCallback, useEffect } from 'react';
-import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useMember } from '../../../../contexts/AccountContext';
-import { Button, Entrance, haptics, Screen, spacing, Text } from '../../../../design-system';
+import {
+  Button,
+  Entrance,
+  haptics,
+  Screen,
+  spacing,
+  Text,
+  useAnnouncement,
+} from '../../../../design-system';
 import { getThreadOptions } from '../../../../services/api/threads';
 import type { Schemas } from '../../../../services/api/types';
 import { DISSOLVE_DELAY_MS, DissolvingSpheres } from './DissolvingSpheres';
@@ -32,8 +40,8 @@ export function RevealedView({ session, threadId, isPaused }: RevealedViewProps)
 
   useEffect(() => {
     haptics.success();
-    AccessibilityInfo.announceForAccessibility('You both said yes.');
   }, []);
+  useAnnouncement('You both said yes.');
 
   useEffect(() => {
     if (!isAdvancing) return;

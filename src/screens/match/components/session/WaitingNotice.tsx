@@ -6,7 +6,7 @@ export function WaitingNotice({ text }: { text: string }) {
   return (
     <Card variant="surface" style={styles.notice}>
       <Spinner color="accent" />
-      <Text aria-live="polite" variant="label" style={styles.text}>
+      <Text role="status" variant="label" style={styles.text}>
         {text}
       </Text>
     </Card>
