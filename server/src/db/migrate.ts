@@ -18,6 +18,8 @@ const migrations = Object.fromEntries(
 export async function migrateDatabase(pool: Pool, logger: Logger): Promise<void> {
   const db = createDatabase(pool);
   await db.transaction().execute(async (lockHolder) => {
+    // This transaction is idle for as long as the migrations run.
+    await sql`set local idle_in_transaction_session_timeout = 0`.execute(lockHolder);
     await sql`select pg_advisory_xact_lock(hashtext('migrations'))`.execute(lockHolder);
     const provider = { getMigrations: () => Promise.resolve(migrations) };
     const { error } = await new Migrator({ db, provider }).migrateToLatest();
