@@ -13,16 +13,25 @@ export interface Expectation {
   body?: Record<string, unknown>;
 }
 
-const forAnyone = (status: number): Statuses => ({
+const createPublicStatuses = (status: number): Statuses => ({
   visitor: status,
   suspended: status,
   outsider: status,
   moderator: status,
 });
-const forAnyToken = (status: number): Statuses => ({ ...forAnyone(status), visitor: 401 });
-const forMembers = (status: number): Statuses => ({ ...forAnyToken(status), suspended: 403 });
-const forModerators = (status: number): Statuses => ({ ...forMembers(status), outsider: 403 });
-const forOwner = forMembers(404);
+const createTokenStatuses = (status: number): Statuses => ({
+  ...createPublicStatuses(status),
+  visitor: 401,
+});
+const createMemberStatuses = (status: number): Statuses => ({
+  ...createTokenStatuses(status),
+  suspended: 403,
+});
+const createModeratorStatuses = (status: number): Statuses => ({
+  ...createMemberStatuses(status),
+  outsider: 403,
+});
+const ownerOnlyStatuses = createMemberStatuses(404);
 
 /** A well-formed request on the owner's resources for each operation, and who gets which status. */
 export function createExpectations(resources: Resources): Record<string, Expectation | undefined> {
@@ -43,21 +52,25 @@ export function createExpectations(resources: Resources): Record<string, Expecta
   };
 
   const rows: [name: string, statuses: Statuses, input?: Partial<Expectation>][] = [
-    ['GET /health', forAnyone(200)],
-    ['GET /ready', forAnyone(200)],
-    ['POST /auth/email/request', forAnyone(422), { body: { email: 'not an address' } }],
-    ['POST /auth/email/verify', forAnyone(401), { body: { email: owner.email, code: '123456' } }],
+    ['GET /health', createPublicStatuses(200)],
+    ['GET /ready', createPublicStatuses(200)],
+    ['POST /auth/email/request', createPublicStatuses(422), { body: { email: 'not an address' } }],
+    [
+      'POST /auth/email/verify',
+      createPublicStatuses(401),
+      { body: { email: owner.email, code: '123456' } },
+    ],
     [
       'POST /auth/apple',
-      forAnyone(401),
+      createPublicStatuses(401),
       { body: { identityToken: 'a.b.c', authorizationCode: 'code', nonce: 'n'.repeat(32) } },
     ],
-    ['POST /auth/signout', forAnyToken(204)],
-    ['GET /me', forMembers(200)],
-    ['DELETE /me', forAnyToken(204)],
+    ['POST /auth/signout', createTokenStatuses(204)],
+    ['GET /me', createMemberStatuses(200)],
+    ['DELETE /me', createTokenStatuses(204)],
     [
       'PUT /me/profile',
-      forMembers(200),
+      createMemberStatuses(200),
       {
         body: {
           displayName: 'Mara',
@@ -70,68 +83,76 @@ export function createExpectations(resources: Resources): Record<string, Expecta
     ],
     [
       'PATCH /me/profile',
-      forMembers(422),
+      createMemberStatuses(422),
       { body: { bio: 'Hi', dmPolicy: 'everyone', photoKey: photo.key } },
     ],
-    ['PUT /me/device-token', forMembers(204), { body: { token: 'a1b2c3', platform: 'ios' } }],
-    ['GET /interests', forMembers(200)],
-    ['GET /interests/{id}', forMembers(200)],
-    ['GET /interests/{id}/people', forMembers(200)],
-    ['GET /interests/{id}/posts', forMembers(200)],
-    ['PUT /me/interests/{id}', forMembers(200)],
-    ['DELETE /me/interests/{id}', forMembers(200)],
-    ['POST /match-requests', forMembers(200)],
-    ['DELETE /match-requests/{id}', forOwner],
-    ['GET /match-status', forMembers(200)],
-    ['GET /sessions', forMembers(200)],
-    ['GET /sessions/{id}', forOwner],
-    ['POST /sessions/{id}/start', forOwner],
-    ['POST /sessions/{id}/answers', forOwner, { body: { icebreakerId, answer: true } }],
-    ['POST /sessions/{id}/reveal', forOwner, { body: { reveal: true } }],
-    ['PUT /sessions/{id}/mute', forOwner, { body: { isMuted: true } }],
-    ['POST /sessions/{id}/leave', forOwner],
-    ['POST /sessions/{id}/block', forOwner],
-    ['GET /threads', forMembers(200)],
-    ['POST /threads', forMembers(200), { body: { userId: partnerId } }],
-    ['GET /threads/unread', forMembers(200)],
-    ['GET /threads/search', forMembers(200), { path: '/threads/search?query=Hello' }],
-    ['GET /threads/recipients', forMembers(200)],
-    ['GET /threads/{id}', forOwner],
-    ['PATCH /threads/{id}', forOwner, { body: { isMuted: true } }],
-    ['POST /threads/{id}/accept', forOwner],
-    ['POST /threads/{id}/read', forOwner, { body: { sequence: 1 } }],
-    ['GET /threads/{id}/messages', forOwner],
-    ['PUT /threads/{id}/messages/{messageId}/reaction', forOwner, { body: { emoji: '👍' } }],
-    ['DELETE /threads/{id}/messages/{messageId}', forOwner],
-    ['GET /users/{id}', forMembers(200)],
-    ['GET /users/{id}/thread', forMembers(200)],
-    ['GET /users/{id}/posts', forMembers(200)],
-    ['GET /users/{id}/followers', forMembers(200)],
-    ['GET /users/{id}/following', forMembers(200)],
-    ['PUT /users/{id}/follow', forMembers(200)],
-    ['DELETE /users/{id}/follow', forMembers(200)],
-    ['PUT /users/{id}/mute', forMembers(204)],
-    ['DELETE /users/{id}/mute', forMembers(204)],
-    ['POST /users/{id}/block', forMembers(204)],
-    ['POST /media', forMembers(422), { body: {} }],
+    [
+      'PUT /me/device-token',
+      createMemberStatuses(204),
+      { body: { token: 'a1b2c3', platform: 'ios' } },
+    ],
+    ['GET /interests', createMemberStatuses(200)],
+    ['GET /interests/{id}', createMemberStatuses(200)],
+    ['GET /interests/{id}/people', createMemberStatuses(200)],
+    ['GET /interests/{id}/posts', createMemberStatuses(200)],
+    ['PUT /me/interests/{id}', createMemberStatuses(200)],
+    ['DELETE /me/interests/{id}', createMemberStatuses(200)],
+    ['POST /match-requests', createMemberStatuses(200)],
+    ['DELETE /match-requests/{id}', ownerOnlyStatuses],
+    ['GET /match-status', createMemberStatuses(200)],
+    ['GET /sessions', createMemberStatuses(200)],
+    ['GET /sessions/{id}', ownerOnlyStatuses],
+    ['POST /sessions/{id}/start', ownerOnlyStatuses],
+    ['POST /sessions/{id}/answers', ownerOnlyStatuses, { body: { icebreakerId, answer: true } }],
+    ['POST /sessions/{id}/reveal', ownerOnlyStatuses, { body: { reveal: true } }],
+    ['PUT /sessions/{id}/mute', ownerOnlyStatuses, { body: { isMuted: true } }],
+    ['POST /sessions/{id}/leave', ownerOnlyStatuses],
+    ['POST /sessions/{id}/block', ownerOnlyStatuses],
+    ['GET /threads', createMemberStatuses(200)],
+    ['POST /threads', createMemberStatuses(200), { body: { userId: partnerId } }],
+    ['GET /threads/unread', createMemberStatuses(200)],
+    ['GET /threads/search', createMemberStatuses(200), { path: '/threads/search?query=Hello' }],
+    ['GET /threads/recipients', createMemberStatuses(200)],
+    ['GET /threads/{id}', ownerOnlyStatuses],
+    ['PATCH /threads/{id}', ownerOnlyStatuses, { body: { isMuted: true } }],
+    ['POST /threads/{id}/accept', ownerOnlyStatuses],
+    ['POST /threads/{id}/read', ownerOnlyStatuses, { body: { sequence: 1 } }],
+    ['GET /threads/{id}/messages', ownerOnlyStatuses],
+    [
+      'PUT /threads/{id}/messages/{messageId}/reaction',
+      ownerOnlyStatuses,
+      { body: { emoji: '👍' } },
+    ],
+    ['DELETE /threads/{id}/messages/{messageId}', ownerOnlyStatuses],
+    ['GET /users/{id}', createMemberStatuses(200)],
+    ['GET /users/{id}/thread', createMemberStatuses(200)],
+    ['GET /users/{id}/posts', createMemberStatuses(200)],
+    ['GET /users/{id}/followers', createMemberStatuses(200)],
+    ['GET /users/{id}/following', createMemberStatuses(200)],
+    ['PUT /users/{id}/follow', createMemberStatuses(200)],
+    ['DELETE /users/{id}/follow', createMemberStatuses(200)],
+    ['PUT /users/{id}/mute', createMemberStatuses(204)],
+    ['DELETE /users/{id}/mute', createMemberStatuses(204)],
+    ['POST /users/{id}/block', createMemberStatuses(204)],
+    ['POST /media', createMemberStatuses(422), { body: {} }],
     [
       'GET /media/{key}/{variant}',
-      forAnyone(404),
+      createPublicStatuses(404),
       { path: photo.url.replace('signature=', 'signature=x') },
     ],
-    ['GET /feed', forMembers(200)],
+    ['GET /feed', createMemberStatuses(200)],
     [
       'POST /posts',
-      forMembers(422),
+      createMemberStatuses(422),
       { body: { clientPostId: 'first', body: 'Hi', interestIds, mediaKeys: [photo.key] } },
     ],
-    ['DELETE /posts/{id}', forOwner],
-    ['GET /me/blocks', forMembers(200)],
-    ['DELETE /me/blocks/{id}', forOwner],
-    ['GET /me/mutes', forMembers(200)],
+    ['DELETE /posts/{id}', ownerOnlyStatuses],
+    ['GET /me/blocks', createMemberStatuses(200)],
+    ['DELETE /me/blocks/{id}', ownerOnlyStatuses],
+    ['GET /me/mutes', createMemberStatuses(200)],
     [
       'POST /reports',
-      forOwner,
+      ownerOnlyStatuses,
       {
         body: {
           targetType: 'message',
@@ -142,15 +163,15 @@ export function createExpectations(resources: Resources): Record<string, Expecta
         },
       },
     ],
-    ['GET /moderation/reports', forModerators(200)],
-    ['GET /moderation/reports/{id}', forModerators(200)],
+    ['GET /moderation/reports', createModeratorStatuses(200)],
+    ['GET /moderation/reports/{id}', createModeratorStatuses(200)],
     [
       'POST /moderation/reports/{id}/resolution',
-      forModerators(204),
+      createModeratorStatuses(204),
       { body: { action: 'dismiss' } },
     ],
-    ['GET /moderation/suspensions', forModerators(200)],
-    ['DELETE /moderation/suspensions/{id}', forModerators(204)],
+    ['GET /moderation/suspensions', createModeratorStatuses(200)],
+    ['DELETE /moderation/suspensions/{id}', createModeratorStatuses(204)],
   ];
 
   function fillTemplate(name: string): string {

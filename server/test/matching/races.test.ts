@@ -99,12 +99,12 @@ it('commits no pair with a user who is suspended during the round', async () => 
   const moderator = await createMember(server, { role: 'moderator' });
   await second.post('/reports', { targetType: 'user', targetId: first.id, reason: 'spam' });
   const queue = await moderator.get<{ items: { id: string }[] }>('/moderation/reports');
-  const suspend = () =>
+  const suspendFirst = () =>
     moderator.post(`/moderation/reports/${queue.body.items[0]?.id}/resolution`, {
       action: 'suspendTemporarily',
     });
 
-  await runInLockOrder(server, lockFirst, [suspend, runRound]);
+  await runInLockOrder(server, lockFirst, [suspendFirst, runRound]);
 
   await expectStillSearching(second);
 });
