@@ -2,7 +2,7 @@ import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 import { type DeviceServices, nativeDeviceServices } from '../src/services/device/deviceServices';
 import { createFakeDeviceServices } from './fakes/deviceServices';
-import { STORAGE_KEYS } from './storageKeys';
+import { PREVIEW_STORAGE_KEYS } from './storageKeys';
 
 interface DevEnvironment {
   services: DeviceServices;
@@ -24,10 +24,10 @@ function createPhoneEnvironment(): DevEnvironment {
 
 function createBrowserEnvironment(): DevEnvironment {
   const apiBaseUrl =
-    localStorage.getItem(STORAGE_KEYS.apiBaseUrl) ?? getDevApiBaseUrl(location.hostname);
+    localStorage.getItem(PREVIEW_STORAGE_KEYS.apiBaseUrl) ?? getDevApiBaseUrl(location.hostname);
   return {
     services: createFakeDeviceServices(apiBaseUrl),
-    isPanelVisible: localStorage.getItem(STORAGE_KEYS.isPanelHidden) === null,
+    isPanelVisible: localStorage.getItem(PREVIEW_STORAGE_KEYS.isPanelHidden) === null,
   };
 }
 

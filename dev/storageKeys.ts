@@ -1,5 +1,5 @@
 /** The browser preview's localStorage keys, through which the end-to-end tests configure a page. */
-export const STORAGE_KEYS = {
+export const PREVIEW_STORAGE_KEYS = {
   authToken: 'quindi.dev.authToken',
   pendingTokens: 'quindi.dev.pendingTokens',
   apiBaseUrl: 'quindi.dev.apiBaseUrl',

@@ -6,7 +6,7 @@ import type { MediaFiles } from '../../src/services/device/mediaFiles';
 import type { MediaPermission } from '../../src/services/device/mediaPermissions';
 import type { MediaSource, PickRequest } from '../../src/services/device/mediaPicker';
 import type { VoiceRecorder } from '../../src/services/device/voiceRecorder';
-import { STORAGE_KEYS } from '../storageKeys';
+import { PREVIEW_STORAGE_KEYS } from '../storageKeys';
 import { getSamplePhoto, getSampleRecording, getSampleVideo } from './sampleMedia';
 
 const LIBRARY_PHOTOS = ['sunrise', 'ramen', 'climbing', 'records'] as const;
@@ -34,7 +34,7 @@ function pickSampleMedia(request: PickRequest, source: MediaSource) {
 }
 
 async function requestPermission(permission: MediaPermission) {
-  const deniedPermissions = await AsyncStorage.getItem(STORAGE_KEYS.deniedPermissions);
+  const deniedPermissions = await AsyncStorage.getItem(PREVIEW_STORAGE_KEYS.deniedPermissions);
   return { granted: !deniedPermissions?.split(',').includes(permission) };
 }
 

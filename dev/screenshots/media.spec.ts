@@ -2,13 +2,13 @@ import type { Page } from '@playwright/test';
 import { expect, getInterestIds, test } from '../../test/e2e/harness';
 import { getButton } from '../../test/e2e/steps/match';
 import { uploadSample } from '../../test/e2e/steps/sampleMedia';
-import { STORAGE_KEYS } from '../storageKeys';
+import { PREVIEW_STORAGE_KEYS } from '../storageKeys';
 import { capture } from './capture';
 
 function denyPermissions(page: Page): Promise<void> {
   return page.evaluate(
     (key) => localStorage.setItem(key, 'photos,camera,microphone'),
-    STORAGE_KEYS.deniedPermissions,
+    PREVIEW_STORAGE_KEYS.deniedPermissions,
   );
 }
 

@@ -1,11 +1,9 @@
 import { Avatar, type AvatarProps } from '../design-system';
 import { resolveApiUrl } from '../services/api/client';
-import type { Schemas } from '../services/api/types';
-
-type Person = Pick<AvatarProps, 'name' | 'appearance'> & { photo: Schemas['MediaRef'] | null };
+import type { Portrait } from './portraits';
 
 /** Converts a person from the API to the props of `Avatar`, which `PersonRow` also takes. */
-export function toAvatarProps({ name, appearance, photo }: Person): AvatarProps {
+export function toAvatarProps({ name, appearance, photo }: Portrait): AvatarProps {
   return {
     name,
     appearance,
@@ -13,6 +11,6 @@ export function toAvatarProps({ name, appearance, photo }: Person): AvatarProps 
   };
 }
 
-export function PersonAvatar({ person, size }: { person: Person; size?: number }) {
+export function PersonAvatar({ person, size }: { person: Portrait; size?: number }) {
   return <Avatar {...toAvatarProps(person)} size={size} />;
 }

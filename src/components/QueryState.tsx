@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ErrorState } from '../design-system';
 import { hasErrorCode } from '../services/api/ApiError';
-import { getErrorMessage } from '../services/api/errorMessages';
+import { getErrorText } from '../services/api/errorMessages';
 
 interface QueryStateProps<Data> {
   query: { data: Data | undefined; error: Error | null; refetch: () => unknown };
@@ -23,7 +23,7 @@ export function QueryState<Data>({ query, skeleton, notFound, children }: QueryS
     return (
       <ErrorState
         isOffline={hasErrorCode(query.error, 'unreachable')}
-        message={getErrorMessage(query.error)}
+        message={getErrorText(query.error)}
         onRetry={() => void query.refetch()}
       />
     );

@@ -1,7 +1,7 @@
 import { showToast } from '../design-system';
-import { getErrorMessage } from '../services/api/errorMessages';
+import { getErrorText } from '../services/api/errorMessages';
 
 /** Tells the user why an action failed. Fits a mutation's `onError`. */
 export function showErrorToast(error: unknown): void {
-  showToast({ tone: 'error', message: getErrorMessage(error) });
+  showToast({ tone: 'error', message: getErrorText(error) });
 }

@@ -1,16 +1,12 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { createPersistedStore } from './createPersistedStore';
 
 type Dismissals = Record<'match' | 'inbox', boolean>;
 
 /** Where the notification card was answered. Like the permission, it belongs to the phone. */
-export const usePushPromptStore = create<Dismissals>()(
-  persist((): Dismissals => ({ match: false, inbox: false }), {
-    name: 'quindi.pushPrompt',
-    storage: createJSONStorage(() => AsyncStorage),
-  }),
-);
+export const usePushPromptStore = createPersistedStore<Dismissals>('pushPrompt', {
+  match: false,
+  inbox: false,
+});
 
 export function dismissPushPrompt(surface: keyof Dismissals): void {
   usePushPromptStore.setState({ [surface]: true });

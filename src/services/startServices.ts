@@ -8,9 +8,11 @@ import { getAuthToken } from './auth/authStore';
 import { startTokenRevocation } from './auth/tokenRevocation';
 import { monitorConnectivity } from './connectivity';
 import type { DeviceServices } from './device/deviceServices';
+import { setIntroductionAccepted, useIntroductionStore } from './match/introductionStore';
 import { startLocalMedia } from './media/localMedia';
 import { outbox } from './outbox/outbox';
 import { clearPostDraft, usePostDraftStore } from './posts/postDraftStore';
+import { usePushPromptStore } from './pushPromptStore';
 import { resyncQueries } from './query/queryClient';
 import {
   deletePersistedQueryCache,
@@ -31,7 +33,9 @@ export async function startServices(deviceServices: DeviceServices): Promise<() 
     restoreQueryCache(),
     useAppearanceStore.persist.rehydrate(),
     useDraftStore.persist.rehydrate(),
+    useIntroductionStore.persist.rehydrate(),
     usePostDraftStore.persist.rehydrate(),
+    usePushPromptStore.persist.rehydrate(),
   ]);
 
   const subscriptions = [
@@ -40,6 +44,7 @@ export async function startServices(deviceServices: DeviceServices): Promise<() 
     onSignOut(() => void deletePersistedQueryCache()),
     onSignOut(clearDrafts),
     onSignOut(clearPostDraft),
+    onSignOut(() => setIntroductionAccepted(false)),
     await outbox.start(),
     // Offline this can fail. The next signed-out launch repeats it.
     onSignOut(() => void deviceServices.pushNotifications.unregister().catch(console.warn)),

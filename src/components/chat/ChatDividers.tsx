@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 import { createStyles, SpherePair, Text, Touchable } from '../../design-system';
 import type { Schemas } from '../../services/api/types';
+import { formatDayAndTime } from '../../utils/time';
 import { useChatContext } from './ChatContext';
-import { formatDayAndTime } from './messageText';
 
 const SPHERE_PAIR_WIDTH = 48;
 

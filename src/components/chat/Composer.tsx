@@ -10,7 +10,7 @@ import {
   useTheme,
 } from '../../design-system';
 import type { Conversation } from '../../services/messages/conversation';
-import { countCharacters } from '../../utils/text';
+import { countCharacters, formatCount } from '../../utils/text';
 import { LockedComposer } from './LockedComposer';
 import { useTypingSignal } from './useTyping';
 
@@ -154,14 +154,13 @@ export function Composer({
 
 function LengthCounter({ remainingCount }: { remainingCount: number }) {
   const isOverLimit = remainingCount < 0;
-  const count = Math.abs(remainingCount);
-  const unit = count === 1 ? 'character' : 'characters';
+  const countText = formatCount(Math.abs(remainingCount), 'character');
   return (
     <Text
       variant="captionStrong"
       color={isOverLimit ? 'danger' : 'secondary'}
       role={isOverLimit ? 'alert' : undefined}
-      aria-label={`${count} ${unit} ${isOverLimit ? 'too many' : 'left'}`}
+      aria-label={`${countText} ${isOverLimit ? 'too many' : 'left'}`}
     >
       {remainingCount}
     </Text>

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, sizes, spacing, Text, Touchable } from '../../design-system';
 import { useConnectionStatus } from '../../hooks/useConnectionStatus';
 import type { ApiErrorCode } from '../../services/api/ApiError';
-import { getErrorCodeMessage } from '../../services/api/errorMessages';
+import { getErrorCodeText } from '../../services/api/errorMessages';
 import { outbox } from '../../services/outbox/outbox';
 import type { OutboxEntry } from '../../services/outbox/outboxStore';
 
@@ -40,7 +40,7 @@ export function FailedStatus({
       <View role="alert" style={styles.reason}>
         <Icon name="alert-circle" size={sizes.iconSmall} color="danger" />
         <Text variant="captionStrong" color="danger" style={styles.reasonText}>
-          {hasReason ? `Not sent. ${getErrorCodeMessage(errorCode)}` : 'Not sent'}
+          {hasReason ? `Not sent. ${getErrorCodeText(errorCode)}` : 'Not sent'}
         </Text>
       </View>
       {!isFinal && (

@@ -2,11 +2,12 @@ import { setStringAsync } from 'expo-clipboard';
 import { ActionSheet, type SheetAction, showToast } from '../../design-system';
 import type { Schemas } from '../../services/api/types';
 import { outbox } from '../../services/outbox/outbox';
+import { formatDayAndTime } from '../../utils/time';
 import type { ChatOptions } from './ChatContext';
 import { type BubbleSource, getSender, isStoredMessage } from './chatRows';
 import { openLink, splitLinks } from './links';
 import { MessageQuote } from './MessageQuote';
-import { formatDayAndTime, summarizeContent } from './messageText';
+import { summarizeContent } from './messageText';
 import { maskOffensiveWords } from './offensiveWords';
 import { ReactionPicker } from './Reactions';
 

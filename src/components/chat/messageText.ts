@@ -1,32 +1,11 @@
-import { differenceInCalendarDays, format, isSameYear } from 'date-fns';
 import type { Schemas } from '../../services/api/types';
-import { getServerNow } from '../../services/realtime/serverClock';
-import { formatDuration } from '../../utils/formatDuration';
+import { formatDuration } from '../../utils/time';
 import type { BubbleSource } from './chatRows';
 
 /** Also stands for a message that a moderator or an account deletion removed. */
 export const REMOVED_MESSAGE_TEXT = 'Message removed';
 
-const WEEK_DAY_COUNT = 7;
 const MEDIA_LABELS = { photo: 'Photo', video: 'Video', voice: 'Voice note' } as const;
-
-/** In the phone's own 12-hour or 24-hour format. */
-const clockFormat = new Intl.DateTimeFormat(undefined, { hour: 'numeric', minute: '2-digit' });
-
-export function formatClockTime(time: string): string {
-  return clockFormat.format(new Date(time));
-}
-
-/** For example "Today 20:14", "Tuesday 09:05" or "4 Jan 18:30". */
-export function formatDayAndTime(time: string): string {
-  const now = getServerNow();
-  const dayCount = differenceInCalendarDays(now, time);
-  const datePattern = isSameYear(now, time) ? 'd MMM' : 'd MMM yyyy';
-  const day =
-    ['Today', 'Yesterday'][Math.max(dayCount, 0)] ??
-    format(time, dayCount < WEEK_DAY_COUNT ? 'EEEE' : datePattern);
-  return `${day} ${formatClockTime(time)}`;
-}
 
 type MessageSummary = Pick<Schemas['ReplyPreview'], 'body' | 'mediaType' | 'isUnsent'>;
 

@@ -3,8 +3,8 @@ import { useShallow } from 'zustand/react/shallow';
 import type { Schemas } from '../../services/api/types';
 import { type Conversation, getConversationId } from '../../services/messages/conversation';
 import { useOutboxStore } from '../../services/outbox/outboxStore';
+import { formatClockTime } from '../../utils/time';
 import { buildChatRows, type ChatRow } from './chatRows';
-import { formatClockTime } from './messageText';
 import { useIsPartnerTyping } from './useTyping';
 
 export interface ChatRowSource {

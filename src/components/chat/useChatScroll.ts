@@ -1,6 +1,7 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
+import { useTimeout } from '../../hooks/useTimeout';
 import { type ChatRow, getRowSequence } from './chatRows';
 
 /** Within this distance of the end, the list follows new content. */
@@ -86,11 +87,9 @@ export function useChatScroll({
   }
 
   useEffect(() => {
-    if (!focus || !isLoaded) return;
-    scrollToFocus();
-    const timer = setTimeout(() => setExpiredFocus(focus), HIGHLIGHT_DURATION_MS);
-    return () => clearTimeout(timer);
+    if (focus && isLoaded) scrollToFocus();
   }, [focus, isLoaded]);
+  useTimeout(isLoaded ? focus : null, HIGHLIGHT_DURATION_MS, () => setExpiredFocus(focus));
 
   const previousEchoIdRef = useRef(newestEchoId);
   useEffect(() => {

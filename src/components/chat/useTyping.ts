@@ -1,6 +1,7 @@
 import { secondsToMilliseconds } from 'date-fns';
-import { useEffect, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useServerEvent } from '../../hooks/useServerEvent';
+import { useTimeout } from '../../hooks/useTimeout';
 import { LIMITS } from '../../services/api/limits.generated';
 import type { Schemas } from '../../services/api/types';
 import { type Conversation, getConversationId } from '../../services/messages/conversation';
@@ -34,11 +35,7 @@ export function useIsPartnerTyping(
     setSignal({ afterMessageId: partnerMessage?.id });
   });
 
-  useEffect(() => {
-    if (!signal) return;
-    const timer = setTimeout(() => setSignal(null), TYPING_TIMEOUT_MS);
-    return () => clearTimeout(timer);
-  }, [signal]);
+  useTimeout(signal, TYPING_TIMEOUT_MS, () => setSignal(null));
 
   return signal !== null && signal.afterMessageId === partnerMessage?.id;
 }

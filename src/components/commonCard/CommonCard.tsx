@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { ChipGroup, Entrance, InterestChip, spacing, SpherePair, Text } from '../../design-system';
 import type { Schemas } from '../../services/api/types';
+import { formatCount } from '../../utils/text';
 import { AgreementList } from './AgreementList';
 import { countThingsInCommon, getAgreements } from './cardContent';
 
@@ -54,7 +55,7 @@ export function CommonCard({
           {partnerName}
         </Text>
         <Text color="secondary" align="center">
-          {`You have ${commonCount} ${commonCount === 1 ? 'thing' : 'things'} in common`}
+          {`You have ${formatCount(commonCount, 'thing')} in common`}
         </Text>
       </Entrance>
       <View role="list" aria-label="Shared interests">

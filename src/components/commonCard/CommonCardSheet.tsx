@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, Entrance, InterestChip, Sheet, spacing, Text } from '../../design-system';
 import { useInterestCatalog } from '../../hooks/useInterestCatalog';
-import { sessionQueryOptions } from '../../services/api/sessions';
+import { getSessionOptions } from '../../services/api/sessions';
 import type { Schemas } from '../../services/api/types';
 import { QueryState } from '../QueryState';
 import { CommonCard } from './CommonCard';
@@ -37,7 +37,7 @@ function SheetContent({
   partnerName,
   onOpeningLine,
 }: Omit<CommonCardSheetProps, 'isOpen'>) {
-  const sessionQuery = useQuery(sessionQueryOptions(sessionId));
+  const sessionQuery = useQuery(getSessionOptions(sessionId));
   const { data: catalog } = useInterestCatalog();
   const [selectedInterestId, setSelectedInterestId] = useState<string | null>(null);
   const selectedInterest = catalog?.find(({ id }) => id === selectedInterestId);

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { createStyles, Icon, IconButton, sizes, Text, Touchable } from '../../design-system';
-import { getErrorMessage } from '../../services/api/errorMessages';
+import { getErrorText } from '../../services/api/errorMessages';
 import type { LocalMedia } from '../../services/media/localMedia';
 import type { MediaUpload } from '../../services/media/uploadGroup';
 import { MediaImage } from './MediaImage';
@@ -38,7 +38,7 @@ export function AttachmentTiles({ uploads, onRetry, onRemove }: AttachmentTilesP
       </View>
       {failedUpload && (
         <Text role="alert" variant="bodySmall" color="danger">
-          {getErrorMessage(failedUpload.error)}
+          {getErrorText(failedUpload.error)}
         </Text>
       )}
     </View>

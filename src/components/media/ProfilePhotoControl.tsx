@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { View } from 'react-native';
 import { Button, createStyles, Icon, sizes, Text } from '../../design-system';
-import { getErrorMessage } from '../../services/api/errorMessages';
+import { getErrorText } from '../../services/api/errorMessages';
 import type { Schemas } from '../../services/api/types';
 import { deleteLocalMedia, type LocalMedia } from '../../services/media/localMedia';
 import { PersonAvatar } from '../PersonAvatar';
@@ -71,7 +71,7 @@ export function ProfilePhotoControl(props: ProfilePhotoControlProps) {
       </View>
       {upload?.status === 'failed' && (
         <Text role="alert" variant="bodySmall" color="danger">
-          {getErrorMessage(upload.error)}
+          {getErrorText(upload.error)}
         </Text>
       )}
       <MediaSourceSheet

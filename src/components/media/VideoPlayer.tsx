@@ -6,7 +6,7 @@ import { createStyles, Icon, sizes, Touchable } from '../../design-system';
 import type { DisplayMedia } from '../../services/media/localMedia';
 import { getAspectRatio, getMediaId, getMediaUri } from '../../services/media/mediaSources';
 import { setActivePlayback } from '../../services/media/playback';
-import { formatDuration } from '../../utils/formatDuration';
+import { formatDuration } from '../../utils/time';
 import { MediaCaption } from './MediaCaption';
 import { MediaFrame } from './MediaFrame';
 import { MediaImage } from './MediaImage';

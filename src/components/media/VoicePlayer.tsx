@@ -17,7 +17,7 @@ import {
   toggleVoiceNote,
   usePlaybackStore,
 } from '../../services/media/playback';
-import { formatDuration } from '../../utils/formatDuration';
+import { formatDuration } from '../../utils/time';
 import { useMediaPlayback } from './useMediaPlayback';
 import { VoiceScrubber } from './VoiceScrubber';
 

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { createStyles, IconButton, maxFontScale, Text, type IconName } from '../../design-system';
 import { LIMITS } from '../../services/api/limits.generated';
 import type { LocalMedia } from '../../services/media/localMedia';
-import { formatDuration } from '../../utils/formatDuration';
+import { formatDuration } from '../../utils/time';
 import { useVoiceRecording } from './useVoiceRecording';
 import { VoicePlayer } from './VoicePlayer';
 import { countWaveformBars, Waveform } from './Waveform';

@@ -4,7 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { clamp } from 'react-native-reanimated';
 import { sizes } from '../../design-system';
 import { resampleLevels } from '../../services/media/waveform';
-import { formatDuration } from '../../utils/formatDuration';
+import { formatDuration } from '../../utils/time';
 import { countWaveformBars, Waveform } from './Waveform';
 
 const DRAG_THRESHOLD = 8;

@@ -3,7 +3,7 @@ import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { setAudioModeAsync } from 'expo-audio';
 import { useState } from 'react';
 import { fakeMediaServices } from '../../../dev/fakes/media';
-import { STORAGE_KEYS } from '../../../dev/storageKeys';
+import { PREVIEW_STORAGE_KEYS } from '../../../dev/storageKeys';
 import { renderWithProviders } from '../../../test/support';
 import { ApiError } from '../../services/api/ApiError';
 import type { DeviceServices } from '../../services/device/deviceServices';
@@ -18,7 +18,7 @@ const deleteFile = jest.fn();
 const pressButton = async (name: string) =>
   userEvent.press(await screen.findByRole('button', { name, disabled: false }));
 const denyPermission = (permission: string) =>
-  AsyncStorage.setItem(STORAGE_KEYS.deniedPermissions, permission);
+  AsyncStorage.setItem(PREVIEW_STORAGE_KEYS.deniedPermissions, permission);
 const listRecordingModes = () =>
   jest.mocked(setAudioModeAsync).mock.calls.map(([mode]) => mode.allowsRecording);
 

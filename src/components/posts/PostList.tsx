@@ -9,7 +9,7 @@ import {
   type Post,
   type PostSource,
 } from '../../services/api/posts';
-import { PagedList } from './PagedList';
+import { PagedList } from '../lists/PagedList';
 import { PostCard } from './PostCard';
 import { PostListSkeleton } from './PostListSkeleton';
 import { PostMenu } from './PostMenu';

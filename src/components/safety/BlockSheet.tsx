@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { Banner, ConfirmSheet, showToast } from '../../design-system';
-import { getErrorMessage } from '../../services/api/errorMessages';
+import { getErrorText } from '../../services/api/errorMessages';
 import { blockSessionPartner, blockUser } from '../../services/api/safety';
 import { getTargetName, type SafetyTarget } from './safetyTarget';
 
@@ -38,7 +38,7 @@ export function BlockSheet({ target, onClose, onBlocked }: BlockSheetProps) {
       isLoading={blocking.isPending}
       onConfirm={() => blocking.mutate()}
     >
-      {blocking.error && <Banner tone="warning" message={getErrorMessage(blocking.error)} />}
+      {blocking.error && <Banner tone="warning" message={getErrorText(blocking.error)} />}
     </ConfirmSheet>
   );
 }

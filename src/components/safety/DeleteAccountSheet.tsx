@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { Banner, ConfirmSheet, TextField } from '../../design-system';
-import { getErrorMessage } from '../../services/api/errorMessages';
+import { getErrorText } from '../../services/api/errorMessages';
 import { deleteAccount } from '../../services/api/safety';
 
 const CONFIRMATION_WORD = 'DELETE';
@@ -40,7 +40,7 @@ function DeletionForm({ onClose }: Pick<DeleteAccountSheetProps, 'onClose'>) {
         autoCorrect={false}
         enterKeyHint="done"
       />
-      {deleting.error && <Banner tone="warning" message={getErrorMessage(deleting.error)} />}
+      {deleting.error && <Banner tone="warning" message={getErrorText(deleting.error)} />}
     </ConfirmSheet>
   );
 }

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Banner, Button, ListRow, Sheet, spacing, Text, TextField } from '../../design-system';
-import { getErrorCodeMessage } from '../../services/api/errorMessages';
+import { getErrorCodeText } from '../../services/api/errorMessages';
 import { REPORT_REASONS, type ReportReason } from './reportReasons';
 import { getTargetName, isTargetBlocked, type SafetyTarget } from './safetyTarget';
 import { useReportForm } from './useReportForm';
@@ -99,7 +99,7 @@ function ReportDetails({ target, reason, form }: ReportDetailsProps) {
         value={form.note}
         onChangeText={form.setNote}
         counter={form.noteCounter}
-        error={form.isNoteTooLong ? getErrorCodeMessage('text_too_long') : null}
+        error={form.isNoteTooLong ? getErrorCodeText('text_too_long') : null}
       />
       {!isTargetBlocked(target) && (
         <ListRow

@@ -3,6 +3,7 @@ import { ActionSheet, type SheetAction, showToast, spacing, Text } from '../../d
 import { setUserMuted } from '../../services/api/safety';
 import type { Schemas } from '../../services/api/types';
 import { PersonAvatar } from '../PersonAvatar';
+import { getAnonymousPortrait } from '../portraits';
 import { showErrorToast } from '../showErrorToast';
 import { getTargetName, isTargetBlocked, type SafetyTarget } from './safetyTarget';
 
@@ -52,10 +53,7 @@ export function SafetyMenu({
   onClose,
 }: SafetyMenuProps) {
   const name = getTargetName(target);
-  const person =
-    target.type === 'session'
-      ? ({ name, appearance: 'anonymous', photo: null } as const)
-      : target.person;
+  const person = target.type === 'session' ? getAnonymousPortrait(name) : target.person;
 
   function listSafetyActions(): SheetAction[] {
     const actions: SheetAction[] = [];

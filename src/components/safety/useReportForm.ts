@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { showToast } from '../../design-system';
-import { getErrorMessage } from '../../services/api/errorMessages';
+import { getErrorText } from '../../services/api/errorMessages';
 import { LIMITS } from '../../services/api/limits.generated';
 import { createReport } from '../../services/api/safety';
 import { countCharacters } from '../../utils/text';
@@ -39,6 +39,6 @@ export function useReportForm(target: SafetyTarget, onSent: (didBlock: boolean) 
     toggleBlock: () => setBlock(!block),
     submit,
     isSending: sending.isPending,
-    errorMessage: sending.error && getErrorMessage(sending.error),
+    errorMessage: sending.error && getErrorText(sending.error),
   };
 }

@@ -1,4 +1,4 @@
-import { InterestPicker } from '../../components/InterestPicker';
+import { InterestPicker } from '../../components/interests/InterestPicker';
 import { useMember } from '../../contexts/AccountContext';
 import { Button, FormScrollView, Screen, ScreenHeader, Text } from '../../design-system';
 import type { ScreenProps } from '../../navigation/types';

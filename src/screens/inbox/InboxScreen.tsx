@@ -13,7 +13,7 @@ import {
 } from '../../design-system';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { LIMITS } from '../../services/api/limits.generated';
-import { unreadSummaryOptions } from '../../services/api/threads';
+import { unreadSummaryQueryOptions } from '../../services/api/threads';
 import { type InboxFilter, seedInboxFilter } from '../../services/threads/threadCache';
 import { SearchResults } from './components/SearchResults';
 import { ThreadList } from './components/ThreadList';
@@ -25,7 +25,7 @@ export function InboxScreen() {
   const isOnline = useIsOnline();
   const [filter, setFilter] = useState<InboxFilter>('all');
   const { text, setText, searchQuery } = useSearchText();
-  const requestCount = useQuery(unreadSummaryOptions).data?.requestCount ?? 0;
+  const requestCount = useQuery(unreadSummaryQueryOptions).data?.requestCount ?? 0;
   const list = useInbox(filter);
   const hasFilters =
     filter !== 'all' || requestCount > 0 || list.query.isPending || list.items.length > 0;

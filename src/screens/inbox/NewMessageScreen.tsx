@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { PersonList } from '../../components/lists/PersonList';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { toAvatarProps } from '../../components/PersonAvatar';
 import {
@@ -14,7 +15,6 @@ import { useCursorList } from '../../hooks/useCursorList';
 import type { ScreenProps } from '../../navigation/types';
 import { LIMITS } from '../../services/api/limits.generated';
 import { getRecipientSource } from '../../services/api/threads';
-import { PersonList } from './components/PersonList';
 import { useSearchText } from './hooks/useSearchText';
 
 export function NewMessageScreen({ navigation }: ScreenProps<'NewMessage'>) {

@@ -2,10 +2,11 @@ import { useCallback, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { ChatLayout } from '../../components/chat/ChatLayout';
 import { CommonCardSheet } from '../../components/commonCard/CommonCardSheet';
+import { NotFoundState } from '../../components/NotFoundState';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { QueryState } from '../../components/QueryState';
 import { SafetySheet } from '../../components/safety/SafetySheet';
-import { EmptyState, spacing } from '../../design-system';
+import { spacing } from '../../design-system';
 import type { ScreenProps } from '../../navigation/types';
 import { ThreadBody } from './components/ThreadBody';
 import { ThreadHeader } from './components/ThreadHeader';
@@ -42,12 +43,10 @@ export function ThreadScreen({ route: { params }, navigation }: ScreenProps<'Thr
         query={subjectQuery}
         skeleton={<ThreadSkeleton />}
         notFound={
-          <EmptyState
+          <NotFoundState
             icon="message-circle"
-            palette="muted"
             title="Conversation not found"
             message="It isn’t available anymore."
-            action={{ label: 'Go back', onPress: () => navigation.goBack() }}
           />
         }
       >

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { NotFoundState } from '../../components/NotFoundState';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { PostList } from '../../components/posts/PostList';
 import { PostListSkeleton } from '../../components/posts/PostListSkeleton';
@@ -58,12 +59,10 @@ export function InterestScreen({ navigation, route }: ScreenProps<'Interest'>) {
         query={interestQuery}
         skeleton={<PostListSkeleton />}
         notFound={
-          <EmptyState
+          <NotFoundState
             icon="compass"
-            palette="muted"
             title="We can’t find that interest"
             message="The link may be out of date."
-            action={{ label: 'Go back', onPress: () => navigation.goBack() }}
           />
         }
       >

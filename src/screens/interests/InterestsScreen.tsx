@@ -1,14 +1,8 @@
 import { useDeferredValue, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { NoInterestsFound } from '../../components/interests/NoInterestsFound';
 import { OfflineBanner } from '../../components/OfflineBanner';
-import {
-  EmptyState,
-  Screen,
-  ScreenHeader,
-  SearchField,
-  spacing,
-  useTabBarInset,
-} from '../../design-system';
+import { Screen, ScreenHeader, SearchField, spacing, useTabBarInset } from '../../design-system';
 import { LIMITS } from '../../services/api/limits.generated';
 import type { Schemas } from '../../services/api/types';
 import { searchInterests } from '../../utils/interestSearch';
@@ -26,14 +20,7 @@ export function InterestsScreen() {
     if (deferredSearchText === '') return <CatalogOverview catalog={catalog} />;
     const results = searchInterests(catalog, deferredSearchText);
     if (results.length > 0) return <InterestRows interests={results.slice(0, RESULT_MAX_COUNT)} />;
-    return (
-      <EmptyState
-        icon="search"
-        title="Nothing by that name"
-        message="Try a broader word, like music or food."
-        action={{ label: 'Browse by category', onPress: () => setSearchText('') }}
-      />
-    );
+    return <NoInterestsFound onClearSearch={() => setSearchText('')} />;
   }
 
   return (

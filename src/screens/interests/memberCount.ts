@@ -1,4 +1,5 @@
+import { formatCount } from '../../utils/text';
+
 export function formatMemberCount(memberCount: number): string {
-  if (memberCount === 0) return 'No members yet';
-  return `${memberCount.toLocaleString('en-US')} ${memberCount === 1 ? 'member' : 'members'}`;
+  return memberCount === 0 ? 'No members yet' : formatCount(memberCount, 'member');
 }

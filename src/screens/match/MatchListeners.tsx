@@ -4,7 +4,7 @@ import { Keyboard } from 'react-native';
 import { haptics, showToast } from '../../design-system';
 import { useServerEvent } from '../../hooks/useServerEvent';
 import { matchStatusQueryOptions } from '../../services/api/matching';
-import { sessionQueryOptions } from '../../services/api/sessions';
+import { getSessionOptions } from '../../services/api/sessions';
 import { getSessionDeadline } from '../../services/match/sessionState';
 import { syncMatchState } from '../../services/match/syncMatchState';
 import { useDeadlineResync } from './hooks/useDeadlineResync';
@@ -35,7 +35,7 @@ export function MatchListeners() {
 
 /** Opens a live session once: on a match, at launch, or when a resync finds one. */
 function LiveSessionListener({ sessionId }: { sessionId: string }) {
-  const { data: session, refetch } = useQuery(sessionQueryOptions(sessionId));
+  const { data: session, refetch } = useQuery(getSessionOptions(sessionId));
   useDeadlineResync(session ? getSessionDeadline(session) : null, refetch);
   useTimeWarningFeedback(sessionId, session?.state === 'active' ? session.endsAt : null);
 

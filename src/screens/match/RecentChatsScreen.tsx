@@ -1,19 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
-import { useCallback, useState } from 'react';
-import { StyleSheet } from 'react-native';
-import { ListCell } from '../../components/ListCell';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { PersonList } from '../../components/lists/PersonList';
 import { OfflineBanner } from '../../components/OfflineBanner';
-import { QueryState } from '../../components/QueryState';
 import { SafetySheet } from '../../components/safety/SafetySheet';
-import {
-  Divider,
-  EmptyState,
-  PersonRowSkeleton,
-  Screen,
-  ScreenHeader,
-  spacing,
-  Text,
-} from '../../design-system';
+import { Divider, EmptyState, Screen, ScreenHeader, spacing, Text } from '../../design-system';
 import { useCursorList } from '../../hooks/useCursorList';
 import type { ScreenProps } from '../../navigation/types';
 import { LIMITS } from '../../services/api/limits.generated';
@@ -24,46 +14,31 @@ import { RecentChatRow } from './components/RecentChatRow';
 type RecentSession = Schemas['RecentSession'];
 
 export function RecentChatsScreen({ navigation }: ScreenProps<'RecentChats'>) {
-  const { query, items, loadMore, refresh, isRefreshing } = useCursorList(recentSessionsSource);
+  const list = useCursorList(recentSessionsSource);
   const [menuSession, setMenuSession] = useState<RecentSession | null>(null);
   const goBack = () => navigation.goBack();
 
-  const renderItem = useCallback(
-    ({ item }: { item: RecentSession }) => (
-      <RecentChatRow session={item} onOpenMenu={setMenuSession} />
-    ),
-    [],
-  );
-
   return (
-    <Screen>
+    <Screen edges={['top']}>
       <ScreenHeader title="Recent chats" onBack={goBack} />
       <OfflineBanner />
-      <FlashList
-        CellRendererComponent={ListCell}
-        data={items}
-        renderItem={renderItem}
+      <PersonList
+        list={list}
         keyExtractor={({ id }) => id}
-        ItemSeparatorComponent={Divider}
-        contentContainerStyle={styles.list}
-        onEndReached={loadMore}
-        onRefresh={refresh}
-        refreshing={isRefreshing}
-        ListHeaderComponent={
+        renderRow={(session) => <RecentChatRow session={session} onOpenMenu={setMenuSession} />}
+        ItemSeparatorComponent={RowDivider}
+        header={
           <Text variant="bodySmall" color="secondary" style={styles.note}>
             {`Your last ${LIMITS.recentSessionDays} days, without the messages. You can still report or block anyone here.`}
           </Text>
         }
-        ListEmptyComponent={
-          <QueryState query={query} skeleton={<PersonRowSkeleton />}>
-            <EmptyState
-              title="No chats yet"
-              message="The people you meet through the orb show up here."
-              icon="clock"
-              action={{ label: 'Go to the orb', onPress: goBack }}
-              style={styles.empty}
-            />
-          </QueryState>
+        empty={
+          <EmptyState
+            title="No chats yet"
+            message="The people you meet through the orb show up here."
+            icon="clock"
+            action={{ label: 'Go to the orb', onPress: goBack }}
+          />
         }
       />
       <SafetySheet
@@ -81,8 +56,15 @@ export function RecentChatsScreen({ navigation }: ScreenProps<'RecentChats'>) {
   );
 }
 
+function RowDivider() {
+  return (
+    <View style={styles.divider}>
+      <Divider />
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
-  list: { paddingHorizontal: spacing.gutter },
-  note: { marginBottom: spacing.sm },
-  empty: { paddingTop: spacing.giant * 2 },
+  note: { marginHorizontal: spacing.gutter, marginBottom: spacing.sm },
+  divider: { marginHorizontal: spacing.gutter },
 });

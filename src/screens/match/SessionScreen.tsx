@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useCallback, useState } from 'react';
 import type { ScreenProps } from '../../navigation/types';
-import { sessionQueryOptions } from '../../services/api/sessions';
+import { getSessionOptions } from '../../services/api/sessions';
 import type { Schemas } from '../../services/api/types';
 import { CardView } from './components/session/CardView';
 import { ChatView } from './components/session/ChatView';
@@ -13,7 +13,7 @@ import { useSessionPhase } from './hooks/useSessionPhase';
 
 /** Shows a session in each of its states. Going back leaves it running. */
 export function SessionScreen({ route }: ScreenProps<'Session'>) {
-  const query = useQuery(sessionQueryOptions(route.params.sessionId));
+  const query = useQuery(getSessionOptions(route.params.sessionId));
   if (!query.data) return <SessionFallback query={query} />;
   return <SessionContent key={query.data.id} session={query.data} />;
 }

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { formatDayAndTime } from '../../components/chat/messageText';
+import { NotFoundState } from '../../components/NotFoundState';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { toAvatarProps } from '../../components/PersonAvatar';
 import { QueryState } from '../../components/QueryState';
@@ -8,7 +8,6 @@ import { REPORT_REASONS } from '../../components/safety/reportReasons';
 import {
   Banner,
   Card,
-  EmptyState,
   IconTile,
   ListRow,
   PersonRow,
@@ -23,21 +22,20 @@ import {
   Text,
 } from '../../design-system';
 import type { ScreenProps } from '../../navigation/types';
-import { reportQueryOptions } from '../../services/api/moderation';
+import { getReportOptions } from '../../services/api/moderation';
 import type { Schemas } from '../../services/api/types';
+import { formatDayAndTime } from '../../utils/time';
 import { EvidenceView } from './components/EvidenceView';
 import { ReportActions } from './components/ReportActions';
 import { describeOutcome, TARGET_LABELS } from './moderationText';
 
 export function ReportScreen({ navigation, route }: ScreenProps<'ModerationReport'>) {
-  const query = useQuery(reportQueryOptions(route.params.reportId));
+  const query = useQuery(getReportOptions(route.params.reportId));
   const notFound = (
-    <EmptyState
+    <NotFoundState
       icon="flag"
-      palette="muted"
       title="This report is gone"
       message="The account may have been deleted, and its reports with it."
-      action={{ label: 'Go back', onPress: navigation.goBack }}
     />
   );
   return (

@@ -1,9 +1,9 @@
 import { format } from 'date-fns';
-import { formatClockTime } from '../../components/chat/messageText';
 import { REPORT_REASONS, type ReportReason } from '../../components/safety/reportReasons';
 import type { IconName, PastelName } from '../../design-system';
 import { LIMITS } from '../../services/api/limits.generated';
 import type { Schemas } from '../../services/api/types';
+import { formatClockTime } from '../../utils/time';
 
 type ReportAction = Schemas['ReportAction'];
 type TargetType = Schemas['ReportTargetType'];

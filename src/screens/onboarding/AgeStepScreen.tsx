@@ -4,7 +4,7 @@ import { FormIntro } from '../../components/FormIntro';
 import { LegalLink } from '../../components/LegalLink';
 import { Button, Card, Checkbox, spacing, TextField } from '../../design-system';
 import type { ScreenProps } from '../../navigation/types';
-import { getErrorCodeMessage } from '../../services/api/errorMessages';
+import { getErrorCodeText } from '../../services/api/errorMessages';
 import { LIMITS } from '../../services/api/limits.generated';
 import { getServerNow } from '../../services/realtime/serverClock';
 import { extractDigits } from '../../utils/text';
@@ -14,7 +14,7 @@ import { updateDraft, useOnboardingDraft } from './onboardingDraft';
 
 const YEAR_ERRORS: Partial<Record<AgeStatus, string>> = {
   implausible: 'That year doesn’t look right.',
-  underage: `${getErrorCodeMessage('underage')} We hope to see you then.`,
+  underage: `${getErrorCodeText('underage')} We hope to see you then.`,
 };
 
 export function AgeStepScreen({ navigation }: ScreenProps<'OnboardingAge'>) {

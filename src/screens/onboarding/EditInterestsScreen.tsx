@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { DiscardChangesSheet } from '../../components/DiscardChangesSheet';
-import { InterestPicker } from '../../components/InterestPicker';
+import { InterestPicker } from '../../components/interests/InterestPicker';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { FormScrollView, Screen, ScreenHeader, Text } from '../../design-system';
 import type { ScreenProps } from '../../navigation/types';

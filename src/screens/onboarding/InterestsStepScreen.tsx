@@ -1,5 +1,5 @@
 import { FormIntro } from '../../components/FormIntro';
-import { InterestPicker } from '../../components/InterestPicker';
+import { InterestPicker } from '../../components/interests/InterestPicker';
 import type { ScreenProps } from '../../navigation/types';
 import { LIMITS } from '../../services/api/limits.generated';
 import { InterestsFooter } from './components/InterestsFooter';

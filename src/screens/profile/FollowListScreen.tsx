@@ -1,8 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
+import { PersonEntryList } from '../../components/lists/PersonEntryList';
 import { OfflineBanner } from '../../components/OfflineBanner';
-import { PersonEntryRow, PersonListSkeleton } from '../../components/PersonEntryRow';
-import { PagedList } from '../../components/posts/PagedList';
 import { useMember } from '../../contexts/AccountContext';
 import { EmptyState, FilterChipRow, Screen, ScreenHeader } from '../../design-system';
 import { useCursorList } from '../../hooks/useCursorList';
@@ -48,7 +47,7 @@ export function FollowListScreen({ navigation, route }: ScreenProps<'FollowList'
     return (
       <Screen>
         <ScreenHeader onBack={goBack} />
-        <UnavailableProfile onBack={goBack} />
+        <UnavailableProfile />
       </Screen>
     );
   }
@@ -61,12 +60,10 @@ export function FollowListScreen({ navigation, route }: ScreenProps<'FollowList'
         value={kind}
         onChange={(nextKind) => navigation.setParams({ kind: nextKind })}
       />
-      <PagedList
+      <PersonEntryList
         key={kind}
         list={list}
-        keyExtractor={({ person }) => person.id}
-        renderItem={({ item }) => <PersonEntryRow {...item} />}
-        skeleton={<PersonListSkeleton />}
+
         empty={
           <EmptyState
             icon="users"

@@ -4,7 +4,7 @@ import { buildAccount } from '../../../test/support/factories';
 import { buildMediaRef } from '../../../test/support/mediaFactories';
 import { getProfileChanges, openScreen, pressControl } from '../../../test/support/peopleSteps';
 import { navigationRef } from '../../navigation/navigationRef';
-import { getErrorCodeMessage } from '../../services/api/errorMessages';
+import { getErrorCodeText } from '../../services/api/errorMessages';
 import { LIMITS } from '../../services/api/limits.generated';
 
 async function fillField(label: string, text: string): Promise<void> {
@@ -82,6 +82,6 @@ it('keeps typed text when the save fails', async () => {
 
   await pressControl('Save');
 
-  expect(await screen.findByText(getErrorCodeMessage('rate_limited'))).toBeOnTheScreen();
+  expect(await screen.findByText(getErrorCodeText('rate_limited'))).toBeOnTheScreen();
   expect(screen.getByLabelText('Bio')).toHaveDisplayValue('Night walker.');
 });

@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { server } from '../../../test/support';
 import { buildNamedPerson } from '../../../test/support/peopleFactories';
 import { openScreen, pressControl } from '../../../test/support/peopleSteps';
-import { getErrorCodeMessage } from '../../services/api/errorMessages';
+import { getErrorCodeText } from '../../services/api/errorMessages';
 import type { Schemas } from '../../services/api/types';
 
 const THEO = buildNamedPerson('Theo');
@@ -42,7 +42,7 @@ it('keeps the row and says why when an unblock fails', async () => {
 
   await pressControl('Unblock Theo');
 
-  expect(await screen.findByText(getErrorCodeMessage('rate_limited'))).toBeOnTheScreen();
+  expect(await screen.findByText(getErrorCodeText('rate_limited'))).toBeOnTheScreen();
   await waitFor(() => expect(screen.getByRole('button', { name: 'Unblock Theo' })).toBeEnabled());
 });
 

@@ -56,10 +56,10 @@ const MESSAGES: Record<ApiErrorCode, string> = {
 };
 
 /** Returns the text that a user sees for `code`. A newer server can send a code that is not listed. */
-export function getErrorCodeMessage(code: ApiErrorCode): string {
+export function getErrorCodeText(code: ApiErrorCode): string {
   return MESSAGES[code] ?? FALLBACK_MESSAGE;
 }
 
-export function getErrorMessage(error: unknown): string {
-  return error instanceof ApiError ? getErrorCodeMessage(error.code) : FALLBACK_MESSAGE;
+export function getErrorText(error: unknown): string {
+  return error instanceof ApiError ? getErrorCodeText(error.code) : FALLBACK_MESSAGE;
 }

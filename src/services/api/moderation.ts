@@ -21,7 +21,7 @@ export const suspensionListSource: CursorListSource<Schemas['SuspendedUser']> = 
   staleTime,
 };
 
-export function reportQueryOptions(id: string) {
+export function getReportOptions(id: string) {
   return queryOptions({
     queryKey: ['moderation', 'report', id],
     queryFn: ({ signal }) => request('get', '/moderation/reports/{id}', { params: { id }, signal }),

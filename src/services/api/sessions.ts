@@ -13,7 +13,7 @@ type Session = Schemas['Session'];
 export const SESSION_QUERY_KEY = ['session'] as const;
 
 /** Never persisted: an anonymous transcript exists only in memory. */
-export function sessionQueryOptions(id: string) {
+export function getSessionOptions(id: string) {
   return queryOptions({
     queryKey: [...SESSION_QUERY_KEY, id],
     // Without the abort signal, a fetch that reports the end still clears the transcript after
@@ -37,13 +37,13 @@ async function mergeWithCache(response: Promise<Session>): Promise<Session> {
 }
 
 export function refreshSession(id: string): Promise<void> {
-  return queryClient.invalidateQueries({ queryKey: sessionQueryOptions(id).queryKey });
+  return queryClient.invalidateQueries({ queryKey: getSessionOptions(id).queryKey });
 }
 
 /** A command can fail because the session has moved on, so a failure also refetches it. */
 async function storeCommandResult(id: string, response: Promise<Session>): Promise<void> {
   try {
-    queryClient.setQueryData(sessionQueryOptions(id).queryKey, await mergeWithCache(response));
+    queryClient.setQueryData(getSessionOptions(id).queryKey, await mergeWithCache(response));
   } catch (error) {
     void refreshSession(id);
     throw error;

@@ -41,7 +41,7 @@ export function getRecipientSource(query: string): CursorListSource<Schemas['Rec
   };
 }
 
-export const unreadSummaryOptions = queryOptions({
+export const unreadSummaryQueryOptions = queryOptions({
   queryKey: threadKeys.unread,
   queryFn: ({ signal }) => request('get', '/threads/unread', { signal }),
   meta: { persist: true },

@@ -1,6 +1,6 @@
 import { matchQuery, type QueryCacheNotifyEvent } from '@tanstack/react-query';
 import { updateMatchStatus } from '../api/matching';
-import { refreshSession, SESSION_QUERY_KEY, sessionQueryOptions } from '../api/sessions';
+import { refreshSession, SESSION_QUERY_KEY, getSessionOptions } from '../api/sessions';
 import type { Schemas, ServerEvent } from '../api/types';
 import { hasSequenceGap } from '../messages/mergeMessages';
 import { outbox } from '../outbox/outbox';
@@ -25,7 +25,7 @@ export function syncMatchState(): () => void {
 function updateCachedSession(event: ServerEvent): void {
   const sessionId = getEventSessionId(event);
   if (sessionId === undefined) return;
-  const { queryKey } = sessionQueryOptions(sessionId);
+  const { queryKey } = getSessionOptions(sessionId);
   const cached = queryClient.getQueryData(queryKey);
   const session = cached && applySessionEvent(cached, event);
   if (!session || session === cached) return;

@@ -1,8 +1,6 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
 import type { ApiErrorCode } from '../api/ApiError';
 import type { Schemas } from '../api/types';
+import { createPersistedStore } from '../createPersistedStore';
 import { deleteLocalMedia, type LocalMedia } from '../media/localMedia';
 import type { Conversation } from '../messages/conversation';
 
@@ -28,16 +26,13 @@ interface OutboxState {
 }
 
 /** Changed only by outbox.ts. Session messages are never written to the phone's storage. */
-export const useOutboxStore = create<OutboxState>()(
-  persist((): OutboxState => ({ entries: [] }), {
-    name: 'quindi.outbox',
-    storage: createJSONStorage(() => AsyncStorage),
-    skipHydration: true,
-    partialize: ({ entries }) => ({
-      entries: entries.filter(
-        ({ conversation, delivery }) => 'threadId' in conversation && delivery.status !== 'sent',
-      ),
-    }),
+export const useOutboxStore = createPersistedStore<OutboxState>(
+  'outbox',
+  { entries: [] },
+  ({ entries }) => ({
+    entries: entries.filter(
+      ({ conversation, delivery }) => 'threadId' in conversation && delivery.status !== 'sent',
+    ),
   }),
 );
 

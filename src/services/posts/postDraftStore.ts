@@ -1,7 +1,5 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
-import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { createPersistedStore } from '../createPersistedStore';
 import { deleteLocalMedia, type LocalMedia } from '../media/localMedia';
 
 export interface PostDraft {
@@ -15,13 +13,7 @@ export interface PostDraft {
 const EMPTY_DRAFT: PostDraft = { clientPostId: null, body: '', interestIds: [], media: [] };
 
 /** The one unpublished post. Every change is saved, so it survives a failure or an app kill. */
-export const usePostDraftStore = create<PostDraft>()(
-  persist(() => EMPTY_DRAFT, {
-    name: 'quindi.postDraft',
-    storage: createJSONStorage(() => AsyncStorage),
-    skipHydration: true,
-  }),
-);
+export const usePostDraftStore = createPersistedStore('postDraft', EMPTY_DRAFT);
 
 export function updatePostDraft(changes: Partial<PostDraft>): void {
   usePostDraftStore.setState(changes);

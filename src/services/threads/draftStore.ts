@@ -1,17 +1,9 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { createPersistedStore } from '../createPersistedStore';
 
 /** Unsent text by the partner's user id, because a draft can precede its thread. */
 type DraftState = { drafts: Partial<Record<string, string>> };
 
-export const useDraftStore = create<DraftState>()(
-  persist((): DraftState => ({ drafts: {} }), {
-    name: 'quindi.drafts',
-    storage: createJSONStorage(() => AsyncStorage),
-    skipHydration: true,
-  }),
-);
+export const useDraftStore = createPersistedStore<DraftState>('drafts', { drafts: {} });
 
 export function getDraft(partnerId: string): string {
   return useDraftStore.getState().drafts[partnerId] ?? '';

@@ -1,5 +1,5 @@
 import { test as baseTest, type BrowserContext, expect, type Page } from '@playwright/test';
-import { STORAGE_KEYS } from '../../../dev/storageKeys';
+import { PREVIEW_STORAGE_KEYS } from '../../../dev/storageKeys';
 import { type ApiServerOptions, startApiServer } from './apiServer';
 import { type Backend, createBackend } from './backend';
 import { installNetworkControl } from './network';
@@ -59,9 +59,10 @@ export const test = baseTest.extend<
     const pageErrors: string[] = [];
 
     await use(async (user, { path = '/', showsDevPanel = false, prepare } = {}) => {
-      const localStorage = [{ name: STORAGE_KEYS.apiBaseUrl, value: apiUrl }];
-      if (user) localStorage.push({ name: STORAGE_KEYS.authToken, value: user.token });
-      if (!showsDevPanel) localStorage.push({ name: STORAGE_KEYS.isPanelHidden, value: 'true' });
+      const localStorage = [{ name: PREVIEW_STORAGE_KEYS.apiBaseUrl, value: apiUrl }];
+      if (user) localStorage.push({ name: PREVIEW_STORAGE_KEYS.authToken, value: user.token });
+      if (!showsDevPanel)
+        localStorage.push({ name: PREVIEW_STORAGE_KEYS.isPanelHidden, value: 'true' });
       const context = await browser.newContext({
         baseURL: previewUrl,
         storageState: { cookies: [], origins: [{ origin: previewUrl, localStorage }] },

@@ -5,7 +5,7 @@ import { sizes } from '../../tokens/layout';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
-const iconColors = {
+const ICON_COLOR_BY_VARIANT = {
   plain: 'text',
   primary: 'onPrimary',
   surface: 'text',
@@ -17,7 +17,7 @@ interface IconButtonProps {
   accessibilityLabel: string;
   onPress: () => void;
   /** `media` is for a control drawn over a photo or a video. */
-  variant?: keyof typeof iconColors;
+  variant?: keyof typeof ICON_COLOR_BY_VARIANT;
   color?: ColorName;
   iconSize?: number;
   disabled?: boolean;
@@ -29,7 +29,7 @@ export function IconButton({
   icon,
   onPress,
   variant = 'plain',
-  color = iconColors[variant],
+  color = ICON_COLOR_BY_VARIANT[variant],
   iconSize = sizes.iconLarge,
   style,
   ...touchableProps

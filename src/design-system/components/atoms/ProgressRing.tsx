@@ -10,7 +10,7 @@ import { useTheme } from '../../theme/ThemeProvider';
 import type { ColorName } from '../../tokens/colors';
 import { motion } from '../../tokens/motion';
 
-const AnimatedCircle = Animated.createAnimatedComponent(Circle);
+const AnimatedArc = Animated.createAnimatedComponent(Circle);
 
 interface ProgressRingProps {
   /** From 0 to 1. */
@@ -42,7 +42,7 @@ export function ProgressRing({
       <Svg width={size} height={size}>
         <Circle {...circle} stroke={colors.border} />
         {progress > 0 && (
-          <AnimatedCircle
+          <AnimatedArc
             {...circle}
             stroke={colors[color]}
             strokeLinecap="round"

@@ -5,9 +5,9 @@ import { motion } from '../../tokens/motion';
 import { Icon } from './Icon';
 
 const TRACK_WIDTH = 50;
-const THUMB_SIZE = 26;
+const SWITCH_THUMB_SIZE = 26;
 const THUMB_INSET = 2;
-const THUMB_TRAVEL = TRACK_WIDTH - THUMB_SIZE - 2 * THUMB_INSET;
+const THUMB_TRAVEL = TRACK_WIDTH - SWITCH_THUMB_SIZE - 2 * THUMB_INSET;
 const MARK_SIZE = 22;
 
 interface IndicatorProps {
@@ -70,8 +70,8 @@ const useStyles = createStyles(({ colors, radii }) => ({
     backgroundColor: colors.accent,
   },
   thumb: {
-    width: THUMB_SIZE,
-    height: THUMB_SIZE,
+    width: SWITCH_THUMB_SIZE,
+    height: SWITCH_THUMB_SIZE,
     borderRadius: radii.round,
     backgroundColor: colors.onMedia,
   },

@@ -4,7 +4,7 @@ import { showErrorToast } from '../../../components/showErrorToast';
 import { showToast } from '../../../design-system';
 import { hasErrorCode } from '../../../services/api/ApiError';
 import { requestSignInCode, signInWithCode } from '../../../services/api/emailSignIn';
-import { getErrorMessage } from '../../../services/api/errorMessages';
+import { getErrorText } from '../../../services/api/errorMessages';
 import { LIMITS } from '../../../services/api/limits.generated';
 import { extractDigits } from '../../../utils/text';
 import { useResendCountdown } from './useResendCountdown';
@@ -48,7 +48,7 @@ export function useCodeForm(email: string) {
     canSubmit: isComplete(code),
     isVerifying: verification.isPending,
     // The offline banner explains an unreachable server, and clears itself.
-    errorMessage: error && !hasErrorCode(error, 'unreachable') ? getErrorMessage(error) : null,
+    errorMessage: error && !hasErrorCode(error, 'unreachable') ? getErrorText(error) : null,
     resend: () => resending.mutate(),
     isResending: resending.isPending,
     secondsUntilResend: countdown.remainingSeconds,

@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { hasErrorCode } from '../../../services/api/ApiError';
 import { requestSignInCode } from '../../../services/api/emailSignIn';
-import { getErrorMessage } from '../../../services/api/errorMessages';
+import { getErrorText } from '../../../services/api/errorMessages';
 
 const EMAIL_PATTERN = /^[^\s@]+@[^\s@]+\.[^\s@]+$/;
 const INVALID_EMAIL_MESSAGE = 'Enter an e-mail address like you@example.com.';
@@ -19,7 +19,7 @@ export function useEmailForm(onCodeSent: (email: string) => void) {
       if (hasErrorCode(error, 'resend_too_soon')) onCodeSent(email);
       else if (hasErrorCode(error, 'invalid_input')) setErrorMessage(INVALID_EMAIL_MESSAGE);
       // The offline banner explains an unreachable server, and clears itself.
-      else if (!hasErrorCode(error, 'unreachable')) setErrorMessage(getErrorMessage(error));
+      else if (!hasErrorCode(error, 'unreachable')) setErrorMessage(getErrorText(error));
     },
   });
 

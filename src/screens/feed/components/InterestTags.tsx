@@ -1,17 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
+import { InterestCheckboxes } from '../../../components/interests/InterestCheckboxes';
 import { useMember } from '../../../contexts/AccountContext';
-import {
-  Chip,
-  ChipGroup,
-  InterestChip,
-  SectionHeading,
-  showToast,
-  spacing,
-  Text,
-} from '../../../design-system';
+import { Chip, SectionHeading, spacing, Text } from '../../../design-system';
 import { useInterestCatalog } from '../../../hooks/useInterestCatalog';
-import { getErrorCodeMessage } from '../../../services/api/errorMessages';
 import { LIMITS } from '../../../services/api/limits.generated';
 import { updatePostDraft } from '../../../services/posts/postDraftStore';
 
@@ -28,16 +20,6 @@ export function InterestTags({ selectedIds, error }: InterestTagsProps) {
     ({ id }) => selectedIds.includes(id) && !ownInterests.some((own) => own.id === id),
   );
 
-  function toggleTag(interestId: string): void {
-    if (selectedIds.includes(interestId)) {
-      updatePostDraft({ interestIds: selectedIds.filter((id) => id !== interestId) });
-    } else if (selectedIds.length < LIMITS.postInterestMaxCount) {
-      updatePostDraft({ interestIds: [...selectedIds, interestId] });
-    } else {
-      showToast({ message: getErrorCodeMessage('too_many_tags') });
-    }
-  }
-
   return (
     <View style={styles.section}>
       <SectionHeading
@@ -49,24 +31,19 @@ export function InterestTags({ selectedIds, error }: InterestTagsProps) {
           {error}
         </Text>
       )}
-      <ChipGroup>
-        {[...otherSelectedInterests, ...ownInterests].map(({ id, name, category }) => (
-          <InterestChip
-            key={id}
-            role="checkbox"
-            label={name}
-            category={category}
-            isSelected={selectedIds.includes(id)}
-            onPress={() => toggleTag(id)}
-          />
-        ))}
+      <InterestCheckboxes
+        interests={[...otherSelectedInterests, ...ownInterests]}
+        selectedIds={selectedIds}
+        onChange={(interestIds) => updatePostDraft({ interestIds })}
+        maxCount={LIMITS.postInterestMaxCount}
+      >
         <Chip
           label="More"
           icon="search"
           accessibilityLabel="Search all interests"
           onPress={() => navigation.navigate('PostInterests')}
         />
-      </ChipGroup>
+      </InterestCheckboxes>
     </View>
   );
 }

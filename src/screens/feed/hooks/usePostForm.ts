@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useMediaUploads } from '../../../components/media/useMediaUploads';
 import { haptics, showToast } from '../../../design-system';
-import { getErrorMessage } from '../../../services/api/errorMessages';
+import { getErrorText } from '../../../services/api/errorMessages';
 import { createPost, type Post } from '../../../services/api/posts';
 import {
   clearPostDraft,
@@ -76,6 +76,6 @@ export function usePostForm(initialInterestId: string | undefined, onPosted: () 
     retryUpload: retry,
     submit,
     isPosting: mutation.isPending,
-    failureMessage: mutation.error && getErrorMessage(mutation.error),
+    failureMessage: mutation.error && getErrorText(mutation.error),
   };
 }

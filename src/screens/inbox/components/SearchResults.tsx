@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
+import { PersonList } from '../../../components/lists/PersonList';
 import { toAvatarProps } from '../../../components/PersonAvatar';
 import { EmptyState, PersonRow, Text, useTabBarInset } from '../../../design-system';
 import { useCursorList } from '../../../hooks/useCursorList';
 import { getSearchSource } from '../../../services/api/threads';
 import type { Schemas } from '../../../services/api/types';
-import { formatRelativeTime } from '../../../utils/formatRelativeTime';
+import { formatAge } from '../../../utils/time';
 import { useMasksWords } from '../hooks/useMasksWords';
 import { getMessagePreview, getSearchExcerpt } from '../threadText';
-import { PersonList } from './PersonList';
 
 type SearchResult = Schemas['ThreadSearchResult'];
 
@@ -61,7 +61,7 @@ const SearchResultRow = memo(function SearchResultRow({
       }
       nameAccessory={
         <Text variant="caption" color="secondary" style={styles.time}>
-          {time && formatRelativeTime(time)}
+          {time && formatAge(time)}
         </Text>
       }
       subtitle={

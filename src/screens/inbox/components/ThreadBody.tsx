@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import type { ComposerHandle } from '../../../components/chat/Composer';
 import { LockedComposer } from '../../../components/chat/LockedComposer';
 import { toReplyPreview } from '../../../components/chat/messageText';
-import { getErrorCodeMessage } from '../../../services/api/errorMessages';
+import { getErrorCodeText } from '../../../services/api/errorMessages';
 import type { Schemas } from '../../../services/api/types';
 import type { ThreadSubject } from '../hooks/useThreadSubject';
 import { RequestBar } from './RequestBar';
@@ -22,8 +22,8 @@ interface ThreadBodyProps {
 /** A block reads the same for both users, so that neither learns who made it. */
 function getLockedText({ thread, canMessage }: ThreadSubject): string | null {
   if (thread?.state === 'deleted') return 'This account has been deleted.';
-  if (thread?.state === 'unavailable') return getErrorCodeMessage('thread_read_only');
-  return canMessage ? null : getErrorCodeMessage('dm_not_allowed');
+  if (thread?.state === 'unavailable') return getErrorCodeText('thread_read_only');
+  return canMessage ? null : getErrorCodeText('dm_not_allowed');
 }
 
 export function ThreadBody({ subject, onBlock, ...messagesProps }: ThreadBodyProps) {

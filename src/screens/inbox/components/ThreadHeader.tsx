@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { PersonAvatar } from '../../../components/PersonAvatar';
 import { FloatingBar, IconButton, spacing, Text, Touchable } from '../../../design-system';
+import { formatCount } from '../../../utils/text';
 import type { ThreadSubject } from '../hooks/useThreadSubject';
 
 const BACK_ICON_SIZE = 24;
@@ -11,7 +12,7 @@ function getSubtitle({ thread, myHandle }: ThreadSubject): string | null {
   const sharedCount = thread?.sharedInterestCount;
   const parts = [
     thread?.origin === 'match' && 'Match',
-    sharedCount && `${sharedCount} shared ${sharedCount === 1 ? 'interest' : 'interests'}`,
+    sharedCount && formatCount(sharedCount, 'shared interest'),
     myHandle && `You appear as ${myHandle}`,
     thread?.isMuted && 'Muted',
   ];

@@ -1,6 +1,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { PersonList } from '../../../components/lists/PersonList';
 import { PushPermissionCard } from '../../../components/push/PushPermissionCard';
 import { ActionSheet, spacing, Text, useTabBarInset } from '../../../design-system';
 import type { Schemas } from '../../../services/api/types';
@@ -8,7 +9,6 @@ import type { InboxFilter } from '../../../services/threads/threadCache';
 import type { useInbox } from '../hooks/useInbox';
 import { listThreadActions } from '../threadActions';
 import { InboxEmptyState } from './InboxEmptyState';
-import { PersonList } from './PersonList';
 import { getTimeText, ThreadRow } from './ThreadRow';
 
 type Thread = Schemas['Thread'];

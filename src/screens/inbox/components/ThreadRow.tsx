@@ -8,7 +8,7 @@ import { getConversationId } from '../../../services/messages/conversation';
 import { useOutboxStore } from '../../../services/outbox/outboxStore';
 import { useDraftStore } from '../../../services/threads/draftStore';
 import { isUnread } from '../../../services/threads/threadCache';
-import { formatRelativeTime } from '../../../utils/formatRelativeTime';
+import { formatAge } from '../../../utils/time';
 import { useMasksWords } from '../hooks/useMasksWords';
 import { getMessagePreview } from '../threadText';
 
@@ -26,7 +26,7 @@ interface ThreadRowProps {
 }
 
 export function getTimeText({ lastMessageAt }: Thread): string {
-  return lastMessageAt ? formatRelativeTime(lastMessageAt) : '';
+  return lastMessageAt ? formatAge(lastMessageAt) : '';
 }
 
 /** What the phone holds for the thread takes precedence over its last message. */

@@ -1,4 +1,5 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
+import { useTimeout } from '../../../hooks/useTimeout';
 
 const SEARCH_DEBOUNCE_MS = 250;
 
@@ -7,10 +8,7 @@ export function useSearchText() {
   const [text, setText] = useState('');
   const [debouncedText, setDebouncedText] = useState('');
 
-  useEffect(() => {
-    const timer = setTimeout(() => setDebouncedText(text), text === '' ? 0 : SEARCH_DEBOUNCE_MS);
-    return () => clearTimeout(timer);
-  }, [text]);
+  useTimeout(text, text === '' ? 0 : SEARCH_DEBOUNCE_MS, () => setDebouncedText(text));
 
   return { text, setText, searchQuery: debouncedText.trim() };
 }

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
-import { unreadSummaryOptions } from '../../../services/api/threads';
+import { unreadSummaryQueryOptions } from '../../../services/api/threads';
 
 /** The number on the Inbox tab's badge. */
 export function useUnreadCount(): number {
-  return useQuery(unreadSummaryOptions).data?.unreadCount ?? 0;
+  return useQuery(unreadSummaryQueryOptions).data?.unreadCount ?? 0;
 }

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { PersonEntryRow, PersonListSkeleton } from '../../../components/PersonEntryRow';
-import { PagedList } from '../../../components/posts/PagedList';
+import { PersonEntryList } from '../../../components/lists/PersonEntryList';
 import { EmptyState } from '../../../design-system';
 import { useCursorList } from '../../../hooks/useCursorList';
 import { getInterestPeopleSource } from '../../../services/api/interests';
@@ -13,12 +12,10 @@ interface InterestPeopleListProps {
 
 export function InterestPeopleList({ interestId, ...listProps }: InterestPeopleListProps) {
   return (
-    <PagedList
+    <PersonEntryList
       {...listProps}
       list={useCursorList(getInterestPeopleSource(interestId))}
-      keyExtractor={({ person }) => person.id}
-      renderItem={({ item }) => <PersonEntryRow {...item} />}
-      skeleton={<PersonListSkeleton />}
+
       empty={
         <EmptyState
           icon="users"

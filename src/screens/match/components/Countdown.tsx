@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { maxFontScale, ProgressRing, spacing, Text } from '../../../design-system';
 import { LIMITS } from '../../../services/api/limits.generated';
 import type { Schemas } from '../../../services/api/types';
-import { formatDuration } from '../../../utils/formatDuration';
+import { formatDuration } from '../../../utils/time';
 import { useRemainingSeconds } from '../hooks/useServerTime';
 import { useTimeWarning } from '../hooks/useTimeWarning';
 

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles, Icon, maxFontScale, Sphere, Text, Touchable } from '../../../design-system';
 import { matchStatusQueryOptions } from '../../../services/api/matching';
-import { sessionQueryOptions } from '../../../services/api/sessions';
+import { getSessionOptions } from '../../../services/api/sessions';
 import type { Schemas } from '../../../services/api/types';
 import { getSessionDeadline } from '../../../services/match/sessionState';
 import { openSession, useIsSessionOnScreen } from '../sessionNavigation';
@@ -21,7 +21,7 @@ export function LiveSessionFrame({ children }: PropsWithChildren) {
   const sessionId = useQuery(matchStatusQueryOptions).data?.liveSessionId ?? null;
   const isOnScreen = useIsSessionOnScreen(sessionId);
   const { data: session } = useQuery({
-    ...sessionQueryOptions(sessionId ?? ''),
+    ...getSessionOptions(sessionId ?? ''),
     enabled: sessionId !== null,
   });
   const hasBar = session !== undefined && !isOnScreen;

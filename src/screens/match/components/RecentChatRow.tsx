@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatDayAndTime } from '../../../components/chat/messageText';
 import {
   Chip,
   ChipGroup,
@@ -16,6 +15,7 @@ import {
   Touchable,
 } from '../../../design-system';
 import type { Schemas } from '../../../services/api/types';
+import { formatDayAndTime } from '../../../utils/time';
 
 const CHIP_MAX_COUNT = 5;
 

@@ -1,29 +1,24 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useState } from 'react';
-import { useMember } from '../../../contexts/AccountContext';
-
-const STORAGE_KEY = 'quindi.introducedUserId';
+import {
+  setIntroductionAccepted,
+  useIntroductionStore,
+} from '../../../services/match/introductionStore';
 
 /** Puts the explanation of the 15 minutes before an account's first search on this phone. */
 export function useIntroduction(startSearch: () => void) {
-  const { id: userId } = useMember();
+  const isAccepted = useIntroductionStore((state) => state.isAccepted);
   const [isOpen, setIsOpen] = useState(false);
 
-  async function requestSearch(): Promise<void> {
-    if ((await AsyncStorage.getItem(STORAGE_KEY)) === userId) startSearch();
+  function requestSearch(): void {
+    if (isAccepted) startSearch();
     else setIsOpen(true);
   }
 
-  async function accept(): Promise<void> {
+  function acceptIntroduction(): void {
     setIsOpen(false);
+    setIntroductionAccepted(true);
     startSearch();
-    await AsyncStorage.setItem(STORAGE_KEY, userId);
   }
 
-  return {
-    isOpen,
-    requestSearch: () => void requestSearch(),
-    accept: () => void accept(),
-    close: () => setIsOpen(false),
-  };
+  return { isOpen, requestSearch, accept: acceptIntroduction, close: () => setIsOpen(false) };
 }

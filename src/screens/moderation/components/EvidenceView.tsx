@@ -1,8 +1,8 @@
 import { View } from 'react-native';
-import { formatDayAndTime } from '../../../components/chat/messageText';
 import { MediaAttachment } from '../../../components/media/MediaAttachment';
 import { Card, createStyles, Tag, Text } from '../../../design-system';
 import type { Schemas } from '../../../services/api/types';
+import { formatDayAndTime } from '../../../utils/time';
 
 type Evidence = Schemas['Evidence'];
 

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatDayAndTime } from '../../../components/chat/messageText';
 import { PersonAvatar } from '../../../components/PersonAvatar';
 import { REPORT_REASONS } from '../../../components/safety/reportReasons';
 import { Card, Chip, ChipGroup, Icon, spacing, Text, Touchable } from '../../../design-system';
 import type { Schemas } from '../../../services/api/types';
+import { formatDayAndTime } from '../../../utils/time';
 import { TARGET_LABELS } from '../moderationText';
 
 export const QueuedReportCard = memo(function QueuedReportCard({

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { PagedList } from '../../../components/posts/PagedList';
+import { PagedList } from '../../../components/lists/PagedList';
 import { EmptyState, radii, Skeleton, spacing } from '../../../design-system';
 import { useCursorList } from '../../../hooks/useCursorList';
 import { reportQueueSource } from '../../../services/api/moderation';

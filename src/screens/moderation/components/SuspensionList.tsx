@@ -1,23 +1,14 @@
 import { useMutation } from '@tanstack/react-query';
-import { format } from 'date-fns';
 import { memo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { PersonList } from '../../../components/lists/PersonList';
 import { toAvatarProps } from '../../../components/PersonAvatar';
-import { PagedList } from '../../../components/posts/PagedList';
 import { REPORT_REASONS } from '../../../components/safety/reportReasons';
 import { showErrorToast } from '../../../components/showErrorToast';
-import {
-  Button,
-  ConfirmSheet,
-  EmptyState,
-  PersonRow,
-  PersonRowSkeleton,
-  showToast,
-  spacing,
-} from '../../../design-system';
+import { Button, ConfirmSheet, EmptyState, PersonRow, showToast } from '../../../design-system';
 import { useCursorList } from '../../../hooks/useCursorList';
 import { liftSuspension, suspensionListSource } from '../../../services/api/moderation';
 import type { Schemas } from '../../../services/api/types';
+import { formatCalendarDate } from '../../../utils/time';
 import { getSuspensionReason } from '../moderationText';
 
 type Person = Schemas['Person'];
@@ -35,15 +26,11 @@ export function SuspensionList() {
 
   return (
     <>
-      <PagedList
+      <PersonList
         list={list}
         keyExtractor={({ person }) => person.id}
-        renderItem={({ item }) => <SuspensionRow suspension={item} onLift={setSelectedPerson} />}
-        skeleton={
-          <View style={styles.gutter}>
-            <PersonRowSkeleton />
-          </View>
-        }
+        renderRow={(item) => <SuspensionRow suspension={item} onLift={setSelectedPerson} />}
+
         empty={
           <EmptyState
             icon="users"
@@ -74,24 +61,20 @@ const SuspensionRow = memo(function SuspensionRow({
   suspension: Schemas['SuspendedUser'];
   onLift: (person: Person) => void;
 }) {
-  const duration = endsAt ? `Until ${format(endsAt, 'd MMM')}` : 'Permanent';
+  const duration = endsAt ? `Until ${formatCalendarDate(endsAt)}` : 'Permanent';
   return (
-    <View style={styles.gutter}>
-      <PersonRow
-        {...toAvatarProps(person)}
-        subtitle={`${duration} · ${REPORT_REASONS[getSuspensionReason(reason)].label}`}
-        trailing={
-          <Button
-            label="Lift"
-            accessibilityLabel={`Lift the suspension of ${person.name}`}
-            variant="secondary"
-            size="small"
-            onPress={() => onLift(person)}
-          />
-        }
-      />
-    </View>
+    <PersonRow
+      {...toAvatarProps(person)}
+      subtitle={`${duration} · ${REPORT_REASONS[getSuspensionReason(reason)].label}`}
+      trailing={
+        <Button
+          label="Lift"
+          accessibilityLabel={`Lift the suspension of ${person.name}`}
+          variant="secondary"
+          size="small"
+          onPress={() => onLift(person)}
+        />
+      }
+    />
   );
 });
-
-const styles = StyleSheet.create({ gutter: { paddingHorizontal: spacing.gutter } });

@@ -38,7 +38,7 @@ export function OtherProfile({ userId, onBack }: { userId: string; onBack: () =>
       <QueryState
         query={query}
         skeleton={<ProfileSummarySkeleton />}
-        notFound={<UnavailableProfile onBack={onBack} />}
+        notFound={<UnavailableProfile />}
       >
         {(loadedProfile) => (
           <PostList

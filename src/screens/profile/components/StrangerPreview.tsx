@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { PersonAvatar } from '../../../components/PersonAvatar';
+import { getPublicPortrait } from '../../../components/portraits';
 import { type Member, useMember } from '../../../contexts/AccountContext';
 import { Card, sizes, spacing, Text } from '../../../design-system';
 
@@ -7,10 +8,8 @@ type StrangerPreviewProps = Pick<Member['profile'], 'displayName' | 'photo'> & {
 
 /** How the user appears to someone who is not a match, given the anonymity setting. */
 export function StrangerPreview({ displayName, photo, bio }: StrangerPreviewProps) {
-  const { isAnonymous, anonymousHandle } = useMember().profile;
-  const person = isAnonymous
-    ? ({ appearance: 'anonymous', name: anonymousHandle, photo: null } as const)
-    : ({ appearance: 'named', name: displayName, photo } as const);
+  const { profile } = useMember();
+  const person = getPublicPortrait({ ...profile, displayName, photo });
 
   return (
     <Card variant="surface" style={styles.card}>
@@ -19,7 +18,7 @@ export function StrangerPreview({ displayName, photo, bio }: StrangerPreviewProp
         <View style={styles.texts}>
           <Text variant="label">Strangers see you as {person.name}</Text>
           <Text variant="caption" color="secondary">
-            {isAnonymous
+            {profile.isAnonymous
               ? 'Only matches see your name and photo'
               : 'Every member can see your name and photo'}
           </Text>

@@ -1,14 +1,12 @@
-import { EmptyState } from '../../../design-system';
+import { NotFoundState } from '../../../components/NotFoundState';
 
 /** A block, a deletion and an unknown id must look the same. */
-export function UnavailableProfile({ onBack }: { onBack: () => void }) {
+export function UnavailableProfile() {
   return (
-    <EmptyState
+    <NotFoundState
       icon="user-x"
-      palette="muted"
       title="Profile unavailable"
       message="This person can’t be viewed right now."
-      action={{ label: 'Go back', onPress: onBack }}
     />
   );
 }

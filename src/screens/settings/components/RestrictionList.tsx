@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { PersonList } from '../../../components/lists/PersonList';
 import { OfflineBanner } from '../../../components/OfflineBanner';
-import { PersonListSkeleton } from '../../../components/PersonEntryRow';
-import { PagedList } from '../../../components/posts/PagedList';
 import { showErrorToast } from '../../../components/showErrorToast';
 import { Button, Screen, ScreenHeader, showToast, spacing, Text } from '../../../design-system';
 import { useCursorList } from '../../../hooks/useCursorList';
@@ -35,12 +34,11 @@ export function RestrictionList<Item>(props: RestrictionListProps<Item>) {
     <Screen edges={['top']}>
       <ScreenHeader title={title} onBack={() => navigation.goBack()} />
       <OfflineBanner />
-      <PagedList
+      <PersonList
         list={list}
         header={list.items.length > 0 ? header : undefined}
         keyExtractor={getKey}
-        renderItem={({ item }) => <View style={styles.row}>{renderRow(item)}</View>}
-        skeleton={<PersonListSkeleton />}
+        renderRow={renderRow}
         empty={empty}
       />
     </Screen>
@@ -84,5 +82,4 @@ export function RemoveRestrictionButton(props: RemoveRestrictionButtonProps) {
 
 const styles = StyleSheet.create({
   description: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
-  row: { paddingHorizontal: spacing.gutter },
 });

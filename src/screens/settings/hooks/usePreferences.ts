@@ -6,7 +6,7 @@ import {
   updateProfile,
   updatePublicProfile,
 } from '../../../services/api/account';
-import { getErrorMessage } from '../../../services/api/errorMessages';
+import { getErrorText } from '../../../services/api/errorMessages';
 
 type Profile = Member['profile'];
 type SwitchName = {
@@ -39,7 +39,7 @@ export function usePreferences() {
     // Rapid changes reach the server in order.
     scope: { id: 'preferences' },
     onError: (error) =>
-      showToast({ tone: 'error', message: `That change wasn’t saved. ${getErrorMessage(error)}` }),
+      showToast({ tone: 'error', message: `That change wasn’t saved. ${getErrorText(error)}` }),
   });
   const pendingChanges = useMutationState({
     filters: { mutationKey: MUTATION_KEY, status: 'pending' },

@@ -10,7 +10,7 @@ import {
 } from '../../../../design-system';
 import { LIMITS } from '../../../../services/api/limits.generated';
 import type { Schemas } from '../../../../services/api/types';
-import { formatDuration } from '../../../../utils/formatDuration';
+import { formatDuration } from '../../../../utils/time';
 import type { SearchState } from '../../hooks/useSearch';
 import { useRemainingSeconds } from '../../hooks/useServerTime';
 import { OrbitingInterests } from './OrbitingInterests';

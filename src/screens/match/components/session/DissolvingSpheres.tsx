@@ -9,6 +9,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { PersonAvatar } from '../../../../components/PersonAvatar';
+import type { Portrait } from '../../../../components/portraits';
 import { Ripple, Sphere } from '../../../../design-system';
 import type { Schemas } from '../../../../services/api/types';
 
@@ -21,8 +22,6 @@ const RIPPLE_SIZE = 320;
 /** The distance of each centre from the middle, before and after the dissolve. */
 const CENTER_OFFSETS = { start: DIAMETER * 0.31, end: DIAMETER * 0.45 };
 const PHOTO_START_SCALE = 0.7;
-
-type Portrait = Pick<Schemas['Person'], 'name' | 'appearance' | 'photo'>;
 
 interface DissolvingSpheresProps {
   session: Schemas['Session'];

@@ -15,6 +15,7 @@ import {
 } from '../../../../design-system';
 import { useIsOnline } from '../../../../hooks/useIsOnline';
 import type { Schemas } from '../../../../services/api/types';
+import { formatCount } from '../../../../utils/text';
 import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
 import { useStartSearch } from '../../hooks/useSearch';
 import { type Fact, FactRow } from '../FactRow';
@@ -31,13 +32,12 @@ const HIDDEN_FACT: Fact = {
 };
 
 function getLearnedFacts({ myAlias, sharedInterests, startedAt }: Schemas['Session']): Fact[] {
-  const interestCount = sharedInterests.length;
   const facts: Fact[] = [
     { icon: 'user', pastel: 'blue', title: myAlias, detail: 'Your alias, for this chat only.' },
     {
       icon: 'heart',
       pastel: 'pink',
-      title: `${interestCount} shared ${interestCount === 1 ? 'interest' : 'interests'}`,
+      title: formatCount(sharedInterests.length, 'shared interest'),
       detail: sharedInterests.map(({ name }) => name).join(', '),
     },
   ];

@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { Keyboard, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PersonAvatar } from '../../../../components/PersonAvatar';
+import { getNamedPortrait } from '../../../../components/portraits';
 import { showErrorToast } from '../../../../components/showErrorToast';
 import { useMember } from '../../../../contexts/AccountContext';
 import {
@@ -20,7 +21,7 @@ import {
 } from '../../../../design-system';
 import { voteOnReveal } from '../../../../services/api/sessions';
 import type { Schemas } from '../../../../services/api/types';
-import { formatDuration } from '../../../../utils/formatDuration';
+import { formatDuration } from '../../../../utils/time';
 import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
 import { useHasPassed } from '../../hooks/useServerTime';
 import { CountdownCaption } from '../Countdown';
@@ -97,18 +98,15 @@ export function RevealPrompt({ session }: { session: Schemas['Session'] }) {
 
 function ProfilePreview({ partnerAlias }: { partnerAlias: string }) {
   const styles = useStyles();
-  const { displayName, photo } = useMember().profile;
+  const portrait = getNamedPortrait(useMember().profile);
   return (
     <Card accessible variant="surface" style={styles.preview}>
-      <PersonAvatar
-        person={{ name: displayName, appearance: 'named', photo }}
-        size={sizes.avatar}
-      />
+      <PersonAvatar person={portrait} size={sizes.avatar} />
       <View style={styles.previewTexts}>
         <Text variant="caption" color="secondary">{`${partnerAlias} would see`}</Text>
-        <Text variant="label">{displayName}</Text>
+        <Text variant="label">{portrait.name}</Text>
         <Text variant="bodySmall" color="secondary">
-          {photo ? 'Your name, photo, profile and posts' : 'Your name, profile and posts'}
+          {portrait.photo ? 'Your name, photo, profile and posts' : 'Your name, profile and posts'}
         </Text>
       </View>
     </Card>

@@ -1,7 +1,8 @@
 import { StackActions, useIsFocused, useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import { useCallback, useEffect } from 'react';
+import { useEffect } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { getNamedPortrait } from '../../../../components/portraits';
 import { useMember } from '../../../../contexts/AccountContext';
 import {
   Button,
@@ -12,6 +13,7 @@ import {
   Text,
   useAnnouncement,
 } from '../../../../design-system';
+import { useTimeout } from '../../../../hooks/useTimeout';
 import { getThreadOptions } from '../../../../services/api/threads';
 import type { Schemas } from '../../../../services/api/types';
 import { DISSOLVE_DELAY_MS, DissolvingSpheres } from './DissolvingSpheres';
@@ -28,35 +30,24 @@ interface RevealedViewProps {
 /** Dissolves the two spheres into the two people, and then opens their thread. */
 export function RevealedView({ session, threadId, isPaused }: RevealedViewProps) {
   const navigation = useNavigation();
-  const { displayName, photo } = useMember().profile;
+  const { profile } = useMember();
   // A thread that existed before the reveal may be cached with the partner still anonymous.
   const threadQuery = useQuery({ ...getThreadOptions(threadId), staleTime: 0 });
   const partner = threadQuery.isFetchedAfterMount ? threadQuery.data?.partner : undefined;
   const isAdvancing = useIsFocused() && !isPaused && threadQuery.isFetchedAfterMount;
-  const openThread = useCallback(
-    () => navigation.dispatch(StackActions.replace('Thread', { threadId })),
-    [navigation, threadId],
-  );
+  const openThread = () => navigation.dispatch(StackActions.replace('Thread', { threadId }));
 
   useEffect(() => {
     haptics.success();
   }, []);
   useAnnouncement('You both said yes.');
 
-  useEffect(() => {
-    if (!isAdvancing) return;
-    const timer = setTimeout(openThread, THREAD_OPEN_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [isAdvancing, openThread]);
+  useTimeout(isAdvancing ? threadId : null, THREAD_OPEN_DELAY_MS, openThread);
 
   return (
     <Screen background="gradient">
       <ScrollView contentContainerStyle={styles.content}>
-        <DissolvingSpheres
-          session={session}
-          me={{ name: displayName, appearance: 'named', photo }}
-          partner={partner}
-        />
+        <DissolvingSpheres session={session} me={getNamedPortrait(profile)} partner={partner} />
         <View style={styles.titles}>
           <Text variant="label" color="secondary" align="center">
             You both said yes

@@ -2,8 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { StyleSheet } from 'react-native';
 import { CommonCardSkeleton } from '../../../../components/commonCard/CommonCardSkeleton';
+import { NotFoundState } from '../../../../components/NotFoundState';
 import { QueryState } from '../../../../components/QueryState';
-import { Card, EmptyState, Screen, ScreenHeader, spacing } from '../../../../design-system';
+import { Card, Screen, ScreenHeader, spacing } from '../../../../design-system';
 
 /** The loading, error and not-found states of the Session screen. */
 export function SessionFallback({ query }: { query: UseQueryResult }) {
@@ -20,12 +21,10 @@ export function SessionFallback({ query }: { query: UseQueryResult }) {
           </Card>
         }
         notFound={
-          <EmptyState
+          <NotFoundState
             title="Session ended"
             message="This chat is no longer available."
             icon="clock"
-            palette="muted"
-            action={{ label: 'Go back', onPress: goBack }}
           />
         }
       >

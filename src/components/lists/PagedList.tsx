@@ -4,8 +4,8 @@ import type { ReactElement, ReactNode, Ref } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 import { Banner, spacing, Spinner, useBottomOffset, useTheme } from '../../design-system';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { ListCell } from '../ListCell';
 import { QueryState } from '../QueryState';
+import { ListCell } from './ListCell';
 
 const END_THRESHOLD_SCREEN_COUNT = 2;
 
@@ -17,6 +17,7 @@ interface PagedListProps<Item> extends Pick<
   | 'renderItem'
   | 'keyExtractor'
   | 'getItemType'
+  | 'ItemSeparatorComponent'
   | 'onViewableItemsChanged'
   | 'viewabilityConfig'
   | 'maintainVisibleContentPosition'

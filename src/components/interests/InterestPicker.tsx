@@ -3,20 +3,19 @@ import { StyleSheet, View } from 'react-native';
 import {
   Chip,
   ChipGroup,
-  EmptyState,
-  InterestChip,
   SearchField,
   SectionHeading,
-  showToast,
   sizes,
   Skeleton,
   spacing,
-} from '../design-system';
-import { useInterestCatalog } from '../hooks/useInterestCatalog';
-import { LIMITS } from '../services/api/limits.generated';
-import type { Schemas } from '../services/api/types';
-import { groupByCategory, searchInterests } from '../utils/interestSearch';
-import { QueryState } from './QueryState';
+} from '../../design-system';
+import { useInterestCatalog } from '../../hooks/useInterestCatalog';
+import { LIMITS } from '../../services/api/limits.generated';
+import type { Schemas } from '../../services/api/types';
+import { groupByCategory, searchInterests } from '../../utils/interestSearch';
+import { QueryState } from '../QueryState';
+import { InterestCheckboxes, type InterestSelection } from './InterestCheckboxes';
+import { NoInterestsFound } from './NoInterestsFound';
 
 type CatalogInterest = Schemas['CatalogInterest'];
 
@@ -24,39 +23,22 @@ const COLLAPSED_INTEREST_COUNT = 7;
 const SKELETON_CHIP_WIDTHS = [72, 104, 80, 64, 96, 120, 76];
 const SKELETON_SECTION_COUNT = 3;
 
-interface InterestPickerProps {
-  selectedIds: readonly string[];
-  onChange: (selectedIds: string[]) => void;
-  maxCount: number;
+interface InterestPickerProps extends InterestSelection {
   /** A group above the categories, such as the user's own interests. */
   featured?: { title: string; ids: readonly string[] };
 }
 
 /** A search field over the catalog's chips. It does not scroll: put it in a `FormScrollView`. */
-export function InterestPicker({ selectedIds, onChange, maxCount, featured }: InterestPickerProps) {
+export function InterestPicker({ featured, ...selection }: InterestPickerProps) {
   const catalogQuery = useInterestCatalog();
   const [searchText, setSearchText] = useState('');
   const deferredSearchText = useDeferredValue(searchText);
 
-  function toggleInterest(id: string): void {
-    if (selectedIds.includes(id)) onChange(selectedIds.filter((selectedId) => selectedId !== id));
-    else if (selectedIds.length < maxCount) onChange([...selectedIds, id]);
-    else showToast({ message: `You can pick up to ${maxCount}. Remove one to add another.` });
-  }
-
   function renderCatalog(catalog: CatalogInterest[]) {
-    const selection = { selectedIds, onToggle: toggleInterest };
     if (deferredSearchText.trim() !== '') {
       const results = searchInterests(catalog, deferredSearchText);
       if (results.length > 0) return <Section title="Results" interests={results} {...selection} />;
-      return (
-        <EmptyState
-          icon="search"
-          title="Nothing by that name"
-          message="Try a broader word, like music or food."
-          action={{ label: 'Browse all interests', onPress: () => setSearchText('') }}
-        />
-      );
+      return <NoInterestsFound onClearSearch={() => setSearchText('')} />;
     }
 
     const featuredInterests = catalog.filter(({ id }) => featured?.ids.includes(id));
@@ -88,18 +70,17 @@ export function InterestPicker({ selectedIds, onChange, maxCount, featured }: In
   );
 }
 
-interface SectionProps {
+interface SectionProps extends InterestSelection {
   title: string;
   interests: CatalogInterest[];
-  selectedIds: readonly string[];
-  onToggle: (id: string) => void;
+
   isCollapsible?: boolean;
 }
 
-function Section({ title, interests, selectedIds, onToggle, isCollapsible }: SectionProps) {
+function Section({ title, interests, isCollapsible, ...selection }: SectionProps) {
   const [isExpanded, setIsExpanded] = useState(!isCollapsible);
   // An interest that was picked from search results stays visible, also once it is removed.
-  const [initiallySelectedIds] = useState(selectedIds);
+  const [initiallySelectedIds] = useState(selection.selectedIds);
   const visibleInterests = interests.filter(
     ({ id }, index) =>
       isExpanded || index < COLLAPSED_INTEREST_COUNT || initiallySelectedIds.includes(id),
@@ -109,17 +90,7 @@ function Section({ title, interests, selectedIds, onToggle, isCollapsible }: Sec
   return (
     <View style={styles.section}>
       <SectionHeading title={title} />
-      <ChipGroup>
-        {visibleInterests.map(({ id, name, category }) => (
-          <InterestChip
-            key={id}
-            role="checkbox"
-            label={name}
-            category={category}
-            isSelected={selectedIds.includes(id)}
-            onPress={() => onToggle(id)}
-          />
-        ))}
+      <InterestCheckboxes interests={visibleInterests} {...selection}>
         {hiddenCount > 0 && (
           <Chip
             label={`+${hiddenCount} more`}
@@ -127,7 +98,7 @@ function Section({ title, interests, selectedIds, onToggle, isCollapsible }: Sec
             onPress={() => setIsExpanded(true)}
           />
         )}
-      </ChipGroup>
+      </InterestCheckboxes>
     </View>
   );
 }

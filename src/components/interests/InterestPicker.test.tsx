@@ -1,6 +1,6 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
-import { renderWithProviders } from '../../test/support';
-import { INTERESTS } from '../../test/support/factories';
+import { renderWithProviders } from '../../../test/support';
+import { INTERESTS } from '../../../test/support/factories';
 import { InterestPicker } from './InterestPicker';
 
 async function renderFullPicker() {

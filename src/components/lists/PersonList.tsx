@@ -2,10 +2,10 @@ import { useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import { type ComponentProps, type ReactElement, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { PagedList } from '../../../components/posts/PagedList';
-import { PersonRowSkeleton, spacing } from '../../../design-system';
+import { PagedList } from './PagedList';
+import { PersonRowSkeleton, spacing } from '../../design-system';
 
-/** A thread that moves to the top must come into view, and must not take the viewport along. */
+/** A row that moves to the top must come into view, and must not take the viewport along. */
 const SCROLL_ANCHORING = { disabled: true };
 
 interface PersonListProps<Item> extends Omit<
