@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { render, screen } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 import { ListCell } from './ListCell';
 
@@ -27,5 +27,5 @@ it.each([
 
   screen.rerender(renderList(remainingRows));
 
-  expect(() => onLayout(LAYOUT_EVENT)).not.toThrow();
+  expect(() => act(() => onLayout(LAYOUT_EVENT))).not.toThrow();
 });
