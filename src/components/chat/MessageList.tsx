@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing, Spinner } from '../../design-system';
+import { ListCell } from '../ListCell';
 import { ChatContext, type ChatOptions } from './ChatContext';
 import { type BubbleSource, type ChatRow, getRowSequence } from './chatRows';
 import { ChatRowView } from './ChatRowView';
@@ -94,6 +95,7 @@ export function MessageList(props: MessageListProps) {
           testID="message-list"
           data={rows}
           renderItem={renderRow}
+          CellRendererComponent={ListCell}
           keyExtractor={getRowId}
           getItemType={getRowType}
           maintainVisibleContentPosition={SCROLL_ANCHORING}
