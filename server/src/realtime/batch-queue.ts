@@ -14,8 +14,8 @@ export function createBatchQueue<Item>(
   let activeRun: Promise<void> | undefined;
 
   async function processPendingItems(): Promise<void> {
-    await yieldToEventLoop();
     while (pendingItems.length > 0) {
+      await yieldToEventLoop();
       const items = pendingItems.splice(0, MAX_BATCH_SIZE);
       await processBatch(items).catch((error: unknown) => handleFailure(error, items));
     }

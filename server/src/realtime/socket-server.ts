@@ -1,4 +1,5 @@
 import type { Server } from 'node:http';
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { WebSocketServer, type RawData } from 'ws';
 import type { Context } from '../context.js';
 import { LIMITS } from '../limits.js';
@@ -12,6 +13,7 @@ import { forwardTypingSignals, type TypingSignal } from './typing.js';
 
 /** A socket that has not authenticated, or not answered a ping, by the next tick is dropped. */
 const HEARTBEAT_INTERVAL_MS = 15_000;
+const PINGS_PER_TURN = 100;
 const CLOSE_TIMEOUT_MS = 2000;
 /** Half of the interval at which the app sends, which tolerates network jitter. */
 const MIN_TYPING_INTERVAL_MS = (LIMITS.typingIntervalSeconds * 1000) / 2;
@@ -22,6 +24,18 @@ function parseJson(data: RawData): unknown {
     return JSON.parse((data as Buffer).toString());
   } catch {
     return undefined;
+  }
+}
+
+async function pingSockets(sockets: readonly ClientSocket[]): Promise<void> {
+  for (const [index, socket] of sockets.entries()) {
+    if (index % PINGS_PER_TURN === 0) await yieldToEventLoop();
+    if (socket.isAwaitingPong) {
+      socket.terminate();
+    } else {
+      socket.isAwaitingPong = true;
+      socket.ping();
+    }
   }
 }
 
@@ -85,14 +99,7 @@ export async function startSocketServer(context: Context, httpServer: Server) {
 
   const heartbeat = setInterval(() => {
     messageSender.deleteFullBuckets();
-    for (const socket of server.clients) {
-      if (socket.isAwaitingPong) {
-        socket.terminate();
-      } else {
-        socket.isAwaitingPong = true;
-        socket.ping();
-      }
-    }
+    void pingSockets([...server.clients]);
   }, HEARTBEAT_INTERVAL_MS);
 
   /** Closes every socket, then finishes the work that they started. */
