@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing, Spinner } from '../../design-system';
-import { ListCell } from '../ListCell';
+import { ListCell } from '../lists/ListCell';
 import { ChatContext, type ChatOptions } from './ChatContext';
 import { type BubbleSource, type ChatRow, getRowSequence } from './chatRows';
 import { ChatRowView } from './ChatRowView';
