@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { AndroidConfig, type ConfigPlugin, withAndroidManifest } from 'expo/config-plugins';
 
 const APPLICATION_ID = 'app.quindi';
 
@@ -68,4 +69,14 @@ const config: ExpoConfig = {
   },
 };
 
-export default config;
+/** The app is in English only, so a right-to-left system language must not mirror its layout. */
+const withLeftToRightLayout: ConfigPlugin = (appConfig) =>
+  withAndroidManifest(appConfig, (manifestConfig) => {
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(manifestConfig.modResults);
+    application.$['android:supportsRtl'] = 'false';
+    // Without this, the manifest merger fails on a library that declares `true`.
+    application.$['tools:replace'] = 'android:supportsRtl';
+    return manifestConfig;
+  });
+
+export default withLeftToRightLayout(config);
