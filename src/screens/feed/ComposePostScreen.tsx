@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { DiscardChangesSheet } from '../../components/DiscardChangesSheet';
 import { AttachmentTiles } from '../../components/media/AttachmentTiles';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import {
@@ -108,6 +109,11 @@ export function ComposePostScreen({ navigation, route }: ScreenProps<'ComposePos
           { label: 'Save draft', icon: 'bookmark', onPress: closeScreen },
           { label: 'Discard draft', icon: 'trash-2', isDanger: true, onPress: discardDraft },
         ]}
+      />
+      <DiscardChangesSheet
+        hasChanges={isRecording}
+        title="Discard your voice note?"
+        message="It isn’t part of your draft yet."
       />
     </Screen>
   );

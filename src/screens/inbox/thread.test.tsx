@@ -247,3 +247,15 @@ test.each([
     expect(screen.queryByRole('button', { name: /profile/ })).toBeNull();
   },
 );
+
+it('asks before going back discards a voice note', async () => {
+  await renderThread();
+  fireEvent.press(await screen.findByRole('button', { name: 'Record a voice note' }));
+
+  act(() => navigationRef.goBack());
+
+  expect(
+    await screen.findByRole('heading', { name: 'Discard your voice note?' }),
+  ).toBeOnTheScreen();
+  expect(navigationRef.getCurrentRoute()?.name).toBe('Thread');
+});

@@ -1,5 +1,6 @@
 import { type Ref, useState } from 'react';
 import { Composer, type ComposerHandle } from '../../../components/chat/Composer';
+import { DiscardChangesSheet } from '../../../components/DiscardChangesSheet';
 import { MediaSourceSheet } from '../../../components/media/MediaSourceSheet';
 import { VoiceRecorder } from '../../../components/media/VoiceRecorder';
 import { IconButton } from '../../../design-system';
@@ -101,6 +102,11 @@ export function ThreadComposer({
         }
         onClose={() => setMode('typing')}
         onPicked={addPhotos}
+      />
+      <DiscardChangesSheet
+        hasChanges={hasPhotos || mode === 'recording'}
+        title={hasPhotos ? 'Discard your photos?' : 'Discard your voice note?'}
+        message="Nothing has been sent yet."
       />
     </>
   );
