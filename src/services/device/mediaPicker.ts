@@ -37,7 +37,8 @@ function getPickerOptions(request: PickRequest): ImagePickerOptions {
       orderedSelection: true,
     };
   }
-  // At 720p, a full-length video from an iPhone fits the byte limit and plays on every phone.
+  // iOS exports a library video at 720p, which fits the byte limit and plays on every phone.
+  // A camera recording, and any video on Android, keeps its size and can exceed the limit.
   return {
     mediaTypes: 'videos',
     videoMaxDuration: LIMITS.videoMaxSeconds,

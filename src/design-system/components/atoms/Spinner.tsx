@@ -15,5 +15,7 @@ export function Spinner({
   accessibilityLabel = 'Loading',
 }: SpinnerProps) {
   const { colors } = useTheme();
-  return <ActivityIndicator aria-label={accessibilityLabel} size={size} color={colors[color]} />;
+  return (
+    <ActivityIndicator accessibilityLabel={accessibilityLabel} size={size} color={colors[color]} />
+  );
 }
