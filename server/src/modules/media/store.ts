@@ -1,4 +1,4 @@
-import { mkdir, mkdtemp, readdir, rename, rm } from 'node:fs/promises';
+import { mkdir, mkdtemp, open, readdir, rename, rm } from 'node:fs/promises';
 import { dirname, join, resolve } from 'node:path';
 import { addSeconds, SECONDS_PER_HOUR, type Clock } from '../../clock.js';
 import type { MediaVariant } from './schemas.js';
@@ -10,7 +10,7 @@ const SHARD_PREFIX_LENGTH = 2;
 export interface MediaStore {
   /** Runs `work` with an empty directory, which is deleted afterwards. */
   withStagingDirectory<Result>(work: (directory: string) => Promise<Result>): Promise<Result>;
-  /** Atomically publishes a staged directory that holds one file per variant. */
+  /** Atomically and durably publishes a staged directory that holds one file per variant. */
   saveFiles(key: string, stagedDirectory: string): Promise<void>;
   getFilePath(key: string, variant: MediaVariant): string;
   /** Deletes every variant of each key. Missing files are ignored. */
@@ -21,6 +21,11 @@ export interface MediaStore {
 
 function deleteDirectory(directory: string): Promise<void> {
   return rm(directory, { recursive: true, force: true });
+}
+
+async function flushToDisk(path: string): Promise<void> {
+  const handle = await open(path);
+  await handle.sync().finally(() => handle.close());
 }
 
 /** A store in a directory that all server processes share. */
@@ -43,6 +48,10 @@ export function createDirectoryMediaStore(mediaDirectory: string, clock: Clock):
       const directory = getKeyDirectory(key);
       await mkdir(dirname(directory), { recursive: true });
       await rename(stagedDirectory, directory);
+      // The row that names these files survives a power failure, so they must too.
+      for (const name of await readdir(directory)) await flushToDisk(join(directory, name));
+      await flushToDisk(directory);
+      await flushToDisk(dirname(directory));
     },
     getFilePath: (key, variant) => join(getKeyDirectory(key), variant),
     async deleteFiles(keys) {
