@@ -7,7 +7,6 @@ import {
   getMessageList,
   getThreadRow,
   openMenu,
-  scrollMessages,
 } from '../../test/e2e/steps/directMessages';
 import { getButton, getComposer, sendMessage } from '../../test/e2e/steps/match';
 import { capture } from './capture';
@@ -226,7 +225,7 @@ test('thread', async ({ backend, openApp }) => {
 test('first message, request and deleted user', async ({ backend, openApp }) => {
   const mara = await createNamedMember(backend, 'Mara Okafor');
   const kit = await connectSender(await backend.createMember('Kit'));
-  const senderPage = await openApp(kit, { path: `/threads?userId=${mara.id}` });
+  const senderPage = await openApp(kit, { path: `/new-message/${mara.id}` });
   await expect(getComposer(senderPage)).toBeVisible();
   await capture(senderPage, 'thread-new');
   await sendMessage(senderPage, `Holy shit, your photos are good. Mine are at ${backend.url}/kit`);

@@ -52,7 +52,7 @@ export { ErrorBoundary } from './components/organisms/ErrorBoundary';
 export { FormScrollView } from './components/organisms/FormScrollView';
 export { ORB_RING_RATIO, Orb } from './components/organisms/Orb';
 export { Screen } from './components/organisms/Screen';
-export { Sheet } from './components/organisms/Sheet';
+export { Sheet, SheetVisibilityContext } from './components/organisms/Sheet';
 export { SheetProvider } from './components/organisms/SheetProvider';
 export { SpherePair } from './components/organisms/SpherePair';
 export { TabBar, useTabBarInset } from './components/organisms/TabBar';

@@ -1,8 +1,9 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { StackCardStyleInterpolator, StackNavigationOptions } from '@react-navigation/stack';
 import type { ReactNode } from 'react';
 import { Animated, Easing, Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { motion, spacing } from '../design-system';
+import { motion, SheetVisibilityContext, spacing } from '../design-system';
 import { Stack } from './Stack';
 
 const transition = {
@@ -36,10 +37,20 @@ const screenOptions: StackNavigationOptions = {
   transitionSpec: { open: transition, close: transition },
 };
 
+/** A match opens above any screen, and a sheet of that screen must not hide the Common Card. */
+function ScreenLayout({ children }: { children: ReactNode }) {
+  return <SheetVisibilityContext value={useIsFocused()}>{children}</SheetVisibilityContext>;
+}
+
 /** A stack with the app's transition. Screens draw their own headers. */
 export function AppStack({ children }: { children: ReactNode }) {
   const animation = useReducedMotion() ? 'none' : 'default';
   return (
-    <Stack.Navigator screenOptions={{ ...screenOptions, animation }}>{children}</Stack.Navigator>
+    <Stack.Navigator
+      screenOptions={{ ...screenOptions, animation }}
+      screenLayout={(props) => <ScreenLayout>{props.children}</ScreenLayout>}
+    >
+      {children}
+    </Stack.Navigator>
   );
 }

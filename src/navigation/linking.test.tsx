@@ -1,7 +1,9 @@
+import { getStateFromPath } from '@react-navigation/native';
 import { act, screen } from '@testing-library/react-native';
 import { renderApp, server } from '../../test/support';
 import { buildAccount } from '../../test/support/factories';
 import { signIn, signOut } from '../services/auth/authSession';
+import { linking } from './linking';
 import { navigationRef } from './navigationRef';
 
 jest.mock('expo-linking', () => ({
@@ -25,4 +27,8 @@ it('opens the launch link above the tabs after sign-in, for the first account on
   await signInAsMember();
   await screen.findByRole('tab', { name: 'Match' });
   expect(navigationRef.getCurrentRoute()?.name).toBe('Match');
+});
+
+it('ignores a link to a thread without an id', () => {
+  expect(getStateFromPath('threads', linking.config)).toBeUndefined();
 });

@@ -23,7 +23,11 @@ export const linking: LinkingOptions<RootStackParamList> = {
       },
       Session: 'sessions/:sessionId',
       RecentChats: 'recent-chats',
-      Thread: { path: 'threads/:threadId?', parse: { focusSequence: Number } },
+      Thread: {
+        path: 'threads/:threadId',
+        alias: ['new-message/:userId'],
+        parse: { focusSequence: Number },
+      },
       NewMessage: 'new-message',
       ComposePost: 'compose',
       Interest: 'interests/:interestId',

@@ -1,13 +1,9 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { navigationRef } from '../../src/navigation/navigationRef';
 import type { InboxParamList } from '../../src/screens/inbox/routes';
 import { LIMITS } from '../../src/services/api/limits.generated';
 import type { Schemas } from '../../src/services/api/types';
-import { useOutboxStore } from '../../src/services/outbox/outboxStore';
-import { queryClient } from '../../src/services/query/queryClient';
-import { clearDrafts } from '../../src/services/threads/draftStore';
-import { renderApp, server } from '.';
+import { server } from '.';
 import { buildTextMessage, THREAD_ID } from './chatFactories';
 
 export function scriptInbox(threads: Schemas['Thread'][], unreadCount = 0): void {
@@ -74,20 +70,4 @@ export async function acknowledgeFrame(frameIndex: number, sequence: number): Pr
     'threadId' in fields ? { threadId: fields.threadId } : { sessionId: fields.sessionId };
   const message = buildTextMessage(sequence, { sender: 'me', clientMessageId, body });
   await server.emit({ type: 'message.ack', clientMessageId, ...conversation, message });
-}
-
-export async function readStorage(): Promise<string> {
-  return JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
-}
-
-/** Ends the app, loses everything that it held in memory, and starts it again. */
-export async function relaunchApp(launch: () => Promise<unknown> = renderApp): Promise<void> {
-  const savedItems = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
-  screen.unmount();
-  await act(() => Promise.resolve());
-  useOutboxStore.setState({ entries: [] });
-  clearDrafts();
-  queryClient.clear();
-  await AsyncStorage.multiSet(savedItems.map(([key, value]) => [key, value ?? '']));
-  await launch();
 }

@@ -1,4 +1,4 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native';
 import type { Member } from '../../src/contexts/AccountContext';
 import { navigationRef } from '../../src/navigation/navigationRef';
 import type { RootStackParamList } from '../../src/navigation/types';
@@ -24,8 +24,4 @@ export async function openScreen<Name extends keyof RootStackParamList>(
 
 export function getProfileChanges(): unknown[] {
   return server.getRequests('patch', '/me/profile').map(({ body }) => body);
-}
-
-export async function pressControl(name: string | RegExp, role = 'button'): Promise<void> {
-  await userEvent.press(await screen.findByRole(role, { name }));
 }

@@ -1,7 +1,8 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { Schemas } from '../../src/services/api/types';
 import { queryClient } from '../../src/services/query/queryClient';
 import { renderApp, server } from '.';
+import { pressButton } from './steps';
 
 export const COMPOSER_LABEL = 'Message Violet Fox';
 
@@ -24,10 +25,6 @@ export async function waitUntilFetched(): Promise<void> {
 /** Moves the app's server clock, as any event does. */
 export function setServerTime(serverTime: string): Promise<void> {
   return server.emit({ type: 'pong', serverTime });
-}
-
-export async function pressButton(name: string | RegExp): Promise<void> {
-  await userEvent.press(await screen.findByRole('button', { name, disabled: false }));
 }
 
 export async function submitMessage(body: string): Promise<void> {

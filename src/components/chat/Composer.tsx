@@ -73,12 +73,14 @@ export function Composer({
   const inputRef = useRef<TextInput>(null);
   const isConfirmingRef = useRef(false);
   const [text, setText] = useState(initialText);
+  const latestTextRef = useRef(initialText);
   const signalTyping = useTypingSignal(conversation);
   const length = countCharacters(text);
   const remainingCount = maxLength - length;
   const isEmpty = length === 0 && !hasAttachment;
 
   function replaceText(nextText: string): void {
+    latestTextRef.current = nextText;
     setText(nextText);
     onChangeText?.(nextText);
   }
@@ -97,7 +99,11 @@ export function Composer({
       if (!isConfirmed) return;
     }
     haptics.light();
-    replaceText('');
+    // Text that was typed during the confirmation is not part of `body`, so it stays.
+    const latestText = latestTextRef.current;
+    replaceText(
+      latestText.startsWith(text) ? latestText.slice(text.length).trimStart() : latestText,
+    );
     onSend(body);
   }
 

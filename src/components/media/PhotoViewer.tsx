@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { Keyboard, Modal, useWindowDimensions, View } from 'react-native';
@@ -23,6 +24,7 @@ export function PhotoViewer(props: PhotoViewerProps) {
   }, []);
   return (
     <Modal
+      visible={useIsFocused()}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

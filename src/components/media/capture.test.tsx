@@ -1,10 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { setAudioModeAsync } from 'expo-audio';
 import { useState } from 'react';
 import { fakeMediaServices } from '../../../dev/fakes/media';
 import { PREVIEW_STORAGE_KEYS } from '../../../dev/storageKeys';
 import { renderWithProviders } from '../../../test/support';
+import { pressButton } from '../../../test/support/steps';
 import { ApiError } from '../../services/api/ApiError';
 import type { DeviceServices } from '../../services/device/deviceServices';
 import type { LocalMedia } from '../../services/media/localMedia';
@@ -15,8 +16,6 @@ import { VoiceRecorder } from './VoiceRecorder';
 const onCaptured = jest.fn<void, [LocalMedia | LocalMedia[]]>();
 const deleteFile = jest.fn();
 
-const pressButton = async (name: string) =>
-  userEvent.press(await screen.findByRole('button', { name, disabled: false }));
 const denyPermission = (permission: string) =>
   AsyncStorage.setItem(PREVIEW_STORAGE_KEYS.deniedPermissions, permission);
 const listRecordingModes = () =>

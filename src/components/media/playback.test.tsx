@@ -1,9 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createAudioPlayer, type AudioStatus } from 'expo-audio';
 import { useVideoPlayer } from 'expo-video';
 import { renderWithProviders, server } from '../../../test/support';
 import { buildMediaRef } from '../../../test/support/mediaFactories';
+import { pressButton } from '../../../test/support/steps';
 import { MediaAttachment } from './MediaAttachment';
 
 interface MockPlayer extends Record<'play' | 'pause' | 'release' | 'seekTo', jest.Mock> {
@@ -16,8 +17,6 @@ const SECOND_NOTE = buildMediaRef({ key: 'second', type: 'voice', durationSec: 9
 const VIDEO = buildMediaRef({ key: 'video', type: 'video', durationSec: 6 });
 const PHOTOS = ['a', 'b', 'c'].map((key) => buildMediaRef({ key }));
 
-const pressButton = async (name: string | RegExp) =>
-  userEvent.press(await screen.findByRole('button', { name }));
 const getAudioPlayer = (index: number) =>
   jest.mocked(createAudioPlayer).mock.results[index]?.value as MockPlayer;
 const reportStatus = (status: Partial<AudioStatus>) =>

@@ -1,8 +1,9 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { useState } from 'react';
 import { fakeMediaServices } from '../../../dev/fakes/media';
 import { renderWithProviders, server } from '../../../test/support';
 import { buildLocalMedia, buildMediaRef } from '../../../test/support/mediaFactories';
+import { pressButton } from '../../../test/support/steps';
 import { Button } from '../../design-system';
 import { uploadMedia } from '../../services/api/media';
 import { signOut } from '../../services/auth/authSession';
@@ -13,8 +14,6 @@ import { useMediaUploads } from './useMediaUploads';
 
 const PHOTOS = [buildLocalMedia({ id: 'first' }), buildLocalMedia({ id: 'second' })];
 
-const pressButton = async (name: string) =>
-  userEvent.press(await screen.findByRole('button', { name }));
 const getUploadBodies = () => server.getRequests('post', '/media').map(({ body }) => body);
 const leaveUploadsPending = () => server.respond('post', '/media', () => new Promise(() => {}));
 

@@ -1,6 +1,7 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import type { ComponentProps } from 'react';
 import { renderWithProviders, server } from '../../../test/support';
+import { pressButton } from '../../../test/support/steps';
 import { LIMITS } from '../../services/api/limits.generated';
 import { SafetySheet, type SafetyTarget } from './SafetySheet';
 
@@ -13,10 +14,6 @@ async function openSheet(props: Omit<ComponentProps<typeof SafetySheet>, 'onClos
   const callbacks = { onClose: jest.fn(), onBlocked: jest.fn() };
   await renderWithProviders(<SafetySheet {...callbacks} {...props} />);
   return callbacks;
-}
-
-async function pressButton(name: string | RegExp): Promise<void> {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function fillReport(note: string) {

@@ -4,6 +4,7 @@ import { showToast } from '../../design-system';
 import { getErrorText } from '../../services/api/errorMessages';
 import { LIMITS } from '../../services/api/limits.generated';
 import { createReport } from '../../services/api/safety';
+import type { Schemas } from '../../services/api/types';
 import { countCharacters } from '../../utils/text';
 import type { ReportReason } from './reportReasons';
 import { getTargetId, type SafetyTarget } from './safetyTarget';
@@ -15,7 +16,8 @@ export function useReportForm(target: SafetyTarget, onSent: (didBlock: boolean) 
   const noteCounter = { count: countCharacters(note), limit: LIMITS.reportNoteMaxLength };
 
   const sending = useMutation({
-    mutationFn: createReport,
+    mutationFn: (report: Schemas['ReportInput']) =>
+      createReport(report, target.type === 'session' ? null : target.person.id),
     onSuccess: () => {
       const summary = block ? 'Reported and blocked.' : 'Report sent.';
       showToast({ tone: 'success', message: `${summary} Thank you for telling us.` });

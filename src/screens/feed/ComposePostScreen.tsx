@@ -13,6 +13,7 @@ import {
   spacing,
   TextField,
 } from '../../design-system';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { ScreenProps } from '../../navigation/types';
 import { LIMITS } from '../../services/api/limits.generated';
@@ -28,9 +29,8 @@ import { InterestTags } from './components/InterestTags';
 import { PostingIdentity } from './components/PostingIdentity';
 import { usePostForm } from './hooks/usePostForm';
 
-export function ComposePostScreen({ navigation, route }: ScreenProps<'ComposePost'>) {
-  // A match can open above this screen while a post is uploading.
-  const closeScreen = () => navigation.isFocused() && navigation.goBack();
+export function ComposePostScreen({ route }: ScreenProps<'ComposePost'>) {
+  const closeScreen = useCloseScreen();
   const form = usePostForm(route.params?.interestId, closeScreen);
   const { draft, errors, isPosting } = form;
   const isOnline = useIsOnline();

@@ -1,15 +1,16 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderApp, server } from '../../../test/support';
+import { createDeferred } from '../../../test/support/createDeferred';
 import { buildAccount, INTERESTS } from '../../../test/support/factories';
 import { buildLocalMedia, buildMediaRef } from '../../../test/support/mediaFactories';
 import { buildPost, buildPostPage } from '../../../test/support/postFactories';
+import { pressButton } from '../../../test/support/steps';
 import { navigationRef } from '../../navigation/navigationRef';
 import { clearAuthSession } from '../../services/auth/authSession';
 import { addDraftMedia, usePostDraftStore } from '../../services/posts/postDraftStore';
 
 const BODY = 'Side B again';
 
-const pressButton = (name: string) => fireEvent.press(screen.getByRole('button', { name }));
 const pressTag = (name: string) => fireEvent.press(screen.getByRole('checkbox', { name }));
 const typeBody = (body: string) => fireEvent.changeText(screen.getByLabelText('Your post'), body);
 const listSubmissions = () => server.getRequests('post', '/posts').map(({ body }) => body);
@@ -29,7 +30,7 @@ async function fillDraft(): Promise<void> {
 
 async function submitAndFail(): Promise<void> {
   server.reject('post', '/posts', 500, { code: 'internal_error' });
-  pressButton('Post');
+  await pressButton('Post');
   await screen.findByText(/Your draft is saved\./);
 }
 
@@ -47,7 +48,7 @@ it('publishes the draft, clears it and closes', async () => {
   await fillDraft();
   server.respond('post', '/posts', buildPost({ body: BODY }));
 
-  pressButton('Post');
+  await pressButton('Post');
 
   await waitFor(() => expect(navigationRef.getCurrentRoute()?.name).not.toBe('ComposePost'));
   expect(listSubmissions()).toMatchObject([{ body: BODY, interestIds: [INTERESTS.jazz.id] }]);
@@ -57,7 +58,7 @@ it('publishes the draft, clears it and closes', async () => {
 it('names the missing content and the missing tag', async () => {
   await openCompose();
 
-  pressButton('Post');
+  await pressButton('Post');
 
   expect(screen.getByText(/^Write something/)).toBeOnTheScreen();
   expect(screen.getByText(/^Tag an interest/)).toBeOnTheScreen();
@@ -89,7 +90,7 @@ it.each([
   await openCompose();
   act(() => addDraftMedia(['a', 'b', 'c', 'd'].map((id) => buildLocalMedia({ id }))));
 
-  pressButton(buttonName);
+  await pressButton(buttonName);
 
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
 });
@@ -99,7 +100,7 @@ it('acceptance 10: shows an error for a 3-minute voice note, and creates no post
   server.reject('post', '/media', 422, { code: 'voice_too_long' });
   act(() => addDraftMedia([buildLocalMedia({ type: 'voice', durationSec: 180 })]));
 
-  pressButton('Post');
+  await pressButton('Post');
 
   expect(await screen.findByText(/up to 2 minutes long\. Your draft is saved/)).toBeOnTheScreen();
   expect(listSubmissions()).toEqual([]);
@@ -114,7 +115,7 @@ it('retries with the same clientPostId and without a second upload', async () =>
   await submitAndFail();
   server.respond('post', '/posts', buildPost({ body: BODY, media: [media] }));
 
-  pressButton('Post');
+  await pressButton('Post');
 
   await screen.findByText('Posted.');
   const [firstSubmission, secondSubmission] = listSubmissions();
@@ -129,7 +130,7 @@ it('keeps edits that were made after an attempt that did arrive', async () => {
   typeBody('Edited');
   server.respond('post', '/posts', buildPost({ body: BODY }));
 
-  pressButton('Post');
+  await pressButton('Post');
 
   await screen.findByText(/earlier version was already posted/);
   expect(usePostDraftStore.getState()).toMatchObject({ body: 'Edited', clientPostId: null });
@@ -141,11 +142,24 @@ it.each([
 ])('closes with "%s"', async (actionName, expectedBody) => {
   await fillDraft();
 
-  pressButton('Close');
-  pressButton(actionName);
+  await pressButton('Close');
+  await pressButton(actionName);
 
   expect(navigationRef.getCurrentRoute()?.name).not.toBe('ComposePost');
   expect(usePostDraftStore.getState().body).toBe(expectedBody);
+});
+
+it('reports a failure that arrives after the screen has closed', async () => {
+  const response = createDeferred();
+  server.reject('post', '/posts', 500, { code: 'internal_error' }, response.promise);
+  await fillDraft();
+  await pressButton('Post');
+  await pressButton('Close');
+  await pressButton('Save draft');
+
+  response.resolve();
+
+  expect(await screen.findByText(/^Your post wasn’t published/)).toBeOnTheScreen();
 });
 
 it('erases the draft at sign-out', async () => {

@@ -6,6 +6,7 @@ import { buildPost, buildPostPage } from '../../../test/support/postFactories';
 import { navigationRef } from '../../navigation/navigationRef';
 import type { TabParamList } from '../../navigation/types';
 import type { Post } from '../../services/api/posts';
+import { blockUser, createReport, setUserMuted } from '../../services/api/safety';
 
 function openTab(tab: keyof TabParamList): void {
   act(() => navigationRef.navigate('Tabs', { screen: tab }));
@@ -43,4 +44,26 @@ it('pauses a video when the feed leaves the screen', async () => {
   openTab('Interests');
 
   await waitFor(() => expect(player.pause).toHaveBeenCalled());
+});
+
+it.each([
+  ['block', (userId: string) => blockUser(userId)],
+  [
+    'report with a block',
+    (userId: string) =>
+      createReport({ targetType: 'user', targetId: userId, reason: 'spam', block: true }, userId),
+  ],
+  ['mute', (userId: string) => setUserMuted(userId, true)],
+])('hides the author’s posts after a %s, also when the refetch fails', async (_, restrictUser) => {
+  const post = buildPost();
+  await openFeed([post]);
+  await screen.findByText(post.body);
+  server.respond('post', '/users/{id}/block', undefined);
+  server.respond('put', '/users/{id}/mute', undefined);
+  server.respond('post', '/reports', undefined);
+  server.reject('get', '/feed', 503, { code: 'service_unavailable' });
+
+  await act(() => restrictUser(post.author.id));
+
+  await waitFor(() => expect(screen.queryByText(post.body)).toBeNull());
 });

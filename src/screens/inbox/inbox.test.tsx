@@ -9,11 +9,10 @@ import {
 import {
   navigateToInbox,
   navigateToThread,
-  readStorage,
-  relaunchApp,
   scriptInbox,
   scriptThread,
 } from '../../../test/support/chatScripts';
+import { readStorage, relaunchApp } from '../../../test/support/storageSteps';
 import type { Schemas } from '../../services/api/types';
 import { clearAuthSession } from '../../services/auth/authSession';
 import { queryClient } from '../../services/query/queryClient';

@@ -8,12 +8,14 @@ import {
 } from '../../../test/support/chatFactories';
 import {
   acknowledgeFrame,
+  navigateToInbox,
   navigateToThread,
   scriptHistory,
   scriptThread,
   sendText,
 } from '../../../test/support/chatScripts';
 import { buildMediaRef } from '../../../test/support/mediaFactories';
+import { pressButton } from '../../../test/support/steps';
 import { navigationRef } from '../../navigation/navigationRef';
 import type { Schemas } from '../../services/api/types';
 import { queryClient } from '../../services/query/queryClient';
@@ -34,16 +36,49 @@ async function renderThread(
   return thread;
 }
 
-async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
 async function chooseMessageAction(messageText: string, action: string): Promise<void> {
   fireEvent(await screen.findByText(messageText), 'longPress');
   await pressButton(action);
 }
 
 describe('delivery', () => {
+  test('stops reporting a message as not sent once the history contains it', async () => {
+    await renderThread();
+    await sendText('Hello');
+    const { clientMessageId } = await server.waitForFrame('message.send');
+    await server.emit({
+      type: 'message.error',
+      clientMessageId,
+      code: 'internal_error',
+      message: 'Scripted failure.',
+    });
+    const lastMessage = buildTextMessage(2, { sender: 'me', body: 'Hello', clientMessageId });
+    scriptThread(buildThread({ lastMessage, lastSequence: 2 }), [buildTextMessage(1), lastMessage]);
+
+    await server.emit({ type: 'ready' });
+    navigateToInbox();
+
+    expect(await screen.findByRole('button', { name: /You: Hello/ })).toBeOnTheScreen();
+  });
+
+  test('clears a draft that was sent from a second screen of the same thread', async () => {
+    const thread = await renderThread();
+    const { partner } = thread;
+    server.respond('get', '/users/{id}/thread', {
+      thread,
+      partner,
+      canMessage: true,
+      myHandle: null,
+    });
+    fireEvent.changeText(screen.getByLabelText('Message Theo'), 'Hello');
+    navigateToThread({ userId: partner.id });
+    await pressButton('Send');
+
+    await pressButton('Back');
+
+    expect(await screen.findByLabelText('Message Theo')).toHaveDisplayValue('');
+  });
+
   test('shows one message for its echo, its acknowledgement and a refetch', async () => {
     await renderThread();
     await sendText('Hello');
@@ -165,55 +200,6 @@ describe('message actions', () => {
     fireEvent(await screen.findByText('Message 1'), 'longPress');
     expect(screen.getByRole('button', { name: 'Report' })).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Unsend' })).toBeNull();
-  });
-});
-
-describe('a first message', () => {
-  const thread = buildThread({ lastMessage: null, lastSequence: 0, lastReadSequence: 0 });
-
-  async function renderNewThread(canMessage = true): Promise<void> {
-    const { partner } = thread;
-    scriptThread(thread, []);
-    server.respond('get', '/users/{id}/thread', {
-      thread: null,
-      partner,
-      canMessage,
-      myHandle: 'Amber Heron',
-    });
-    await renderApp();
-    navigateToThread({ userId: partner.id });
-  }
-
-  test('tells an anonymous user which identity they appear under', async () => {
-    await renderNewThread();
-    expect(await screen.findByText('You appear as Amber Heron')).toBeOnTheScreen();
-  });
-
-  test('creates the thread only when it is sent', async () => {
-    server.respond('post', '/threads', thread);
-    await renderNewThread();
-    await screen.findByLabelText('Message Theo');
-    expect(server.getRequests('post', '/threads')).toEqual([]);
-    await sendText('Hello');
-    expect(await server.waitForFrame('message.send')).toMatchObject({
-      threadId: THREAD_ID,
-      body: 'Hello',
-    });
-    expect(server.getRequests('post', '/threads')).toHaveLength(1);
-  });
-
-  test('stays in the composer when the policy refuses it', async () => {
-    server.reject('post', '/threads', 403, { code: 'dm_not_allowed' });
-    await renderNewThread();
-    await sendText('Hello');
-    await screen.findByText('This person isn’t taking new messages.');
-    expect(screen.getByLabelText('Message Theo')).toHaveDisplayValue('Hello');
-  });
-
-  test('has no composer when the policy disallows it', async () => {
-    await renderNewThread(false);
-    await screen.findByText('This person isn’t taking new messages.');
-    expect(screen.queryByLabelText('Message Theo')).toBeNull();
   });
 });
 

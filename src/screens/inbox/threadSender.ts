@@ -1,7 +1,7 @@
 import { showErrorToast } from '../../components/showErrorToast';
 import { ensureThread } from '../../services/api/threads';
 import type { Schemas } from '../../services/api/types';
-import { deleteLocalMedia, type LocalMedia } from '../../services/media/localMedia';
+import type { LocalMedia } from '../../services/media/localMedia';
 import { outbox } from '../../services/outbox/outbox';
 import type { ThreadSubject } from './hooks/useThreadSubject';
 
@@ -24,26 +24,25 @@ function enqueueMessages(threadId: string, { body, media, replyTo }: ComposedMes
   );
 }
 
-/** Sends to `subject`, whose thread is created by the first message. */
+/** Sends to `subject`. While it has no thread, `prepareThread` must succeed before `sendMessage`. */
 export function createThreadSender({ thread, partner }: ThreadSubject) {
-  async function resolveThreadId(): Promise<string | null> {
+  let threadId = thread?.id;
+
+  /** Resolves to false when the thread cannot be created, so that the composer keeps its content. */
+  async function prepareThread(): Promise<boolean> {
     try {
-      return await ensureThread(partner.id);
+      threadId = await ensureThread(partner.id);
+      return true;
     } catch (error) {
       showErrorToast(error);
-      return null;
+      return false;
     }
   }
 
-  async function sendMessage(message: ComposedMessage): Promise<void> {
-    const threadId = thread ? thread.id : await resolveThreadId();
-    if (threadId === null) deleteLocalMedia(message.media);
-    else enqueueMessages(threadId, message);
+  function sendMessage(message: ComposedMessage): void {
+    if (threadId === undefined) throw new Error('sendMessage was called before prepareThread.');
+    enqueueMessages(threadId, message);
   }
 
-  return {
-    sendMessage,
-    /** Resolves to false when the thread cannot be created, so that the composer keeps its text. */
-    prepareThread: thread ? undefined : async () => (await resolveThreadId()) !== null,
-  };
+  return { sendMessage, prepareThread: thread ? undefined : prepareThread };
 }

@@ -15,11 +15,11 @@ import {
 import {
   COMPOSER_LABEL,
   launchIntoSession,
-  pressButton,
   setServerTime,
   submitMessage,
   waitUntilFetched,
 } from '../../../test/support/sessionSteps';
+import { pressButton } from '../../../test/support/steps';
 import { navigationRef } from '../../navigation/navigationRef';
 import { updateProfile } from '../../services/api/account';
 import { sessionDrafts } from '../../services/match/sessionDrafts';

@@ -8,7 +8,8 @@ import {
   buildSessionIcebreaker,
   SESSION_ID as sessionId,
 } from '../../../test/support/sessionFactories';
-import { COMPOSER_LABEL, launchIntoSession, pressButton } from '../../../test/support/sessionSteps';
+import { COMPOSER_LABEL, launchIntoSession } from '../../../test/support/sessionSteps';
+import { pressButton } from '../../../test/support/steps';
 
 it('acceptance 2: a match opens a card with exactly the shared interests and the aliases', async () => {
   server.respond('get', '/sessions/{id}', buildSession());

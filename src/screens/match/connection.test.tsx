@@ -11,11 +11,11 @@ import {
 import {
   COMPOSER_LABEL,
   launchIntoSession,
-  pressButton,
   scriptLiveSession,
   setServerTime,
   waitUntilFetched,
 } from '../../../test/support/sessionSteps';
+import { pressButton } from '../../../test/support/steps';
 import type { Schemas } from '../../services/api/types';
 import { RECONNECT_TIMEOUT_MS } from '../../services/realtime/realtimeClient';
 

@@ -9,7 +9,8 @@ import {
   buildSessionMessage,
   SESSION_ID as sessionId,
 } from '../../../test/support/sessionFactories';
-import { launchIntoSession, pressButton, setServerTime } from '../../../test/support/sessionSteps';
+import { launchIntoSession, setServerTime } from '../../../test/support/sessionSteps';
+import { pressButton } from '../../../test/support/steps';
 import { navigationRef } from '../../navigation/navigationRef';
 
 const YES_LABEL = 'Yes, reveal my profile';

@@ -7,11 +7,11 @@ import {
   SESSION_ID,
 } from '../../../test/support/sessionFactories';
 import {
-  pressButton,
   scriptLiveSession,
   setServerTime,
   waitUntilFetched,
 } from '../../../test/support/sessionSteps';
+import { pressButton } from '../../../test/support/steps';
 import type { Schemas } from '../../services/api/types';
 
 const SEARCHING_TEXT = 'Finding your best fit…';

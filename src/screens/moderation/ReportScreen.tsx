@@ -21,6 +21,7 @@ import {
   Tag,
   Text,
 } from '../../design-system';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import type { ScreenProps } from '../../navigation/types';
 import { getReportOptions } from '../../services/api/moderation';
 import type { Schemas } from '../../services/api/types';
@@ -31,6 +32,7 @@ import { describeOutcome, TARGET_LABELS } from './moderationText';
 
 export function ReportScreen({ navigation, route }: ScreenProps<'ModerationReport'>) {
   const query = useQuery(getReportOptions(route.params.reportId));
+  const closeScreen = useCloseScreen();
   const notFound = (
     <NotFoundState
       icon="flag"
@@ -49,9 +51,7 @@ export function ReportScreen({ navigation, route }: ScreenProps<'ModerationRepor
               report={report}
               onOpenReport={(reportId) => navigation.push('ModerationReport', { reportId })}
             />
-            {report.state === 'open' && (
-              <ReportActions report={report} onResolved={navigation.goBack} />
-            )}
+            {report.state === 'open' && <ReportActions report={report} onResolved={closeScreen} />}
           </>
         )}
       </QueryState>

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { renderApp, server } from '../../../test/support';
 import { buildAccount } from '../../../test/support/factories';
+import { pressButton } from '../../../test/support/steps';
 import { navigationRef } from '../../navigation/navigationRef';
 import { refreshAccount } from '../../services/api/account';
 import type { Schemas } from '../../services/api/types';
@@ -36,10 +37,6 @@ const REPORT: Schemas['ReportDetail'] & Schemas['QueuedReport'] = {
   ],
   otherReports: [],
 };
-
-async function pressButton(name: string | RegExp): Promise<void> {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 function respondWithQueue(items: Schemas['QueuedReport'][]): void {
   server.respond('get', '/moderation/reports', { items, nextCursor: null });

@@ -1,8 +1,7 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { renderApp, server } from '../../../test/support';
+import { pressButton } from '../../../test/support/steps';
 import { navigationRef } from '../../navigation/navigationRef';
-
-const pressButton = (name: string) => userEvent.press(screen.getByRole('button', { name }));
 
 beforeEach(async () => {
   await renderApp();

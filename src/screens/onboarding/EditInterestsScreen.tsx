@@ -3,21 +3,22 @@ import { DiscardChangesSheet } from '../../components/DiscardChangesSheet';
 import { InterestPicker } from '../../components/interests/InterestPicker';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { FormScrollView, Screen, ScreenHeader, Text } from '../../design-system';
-import type { ScreenProps } from '../../navigation/types';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { LIMITS } from '../../services/api/limits.generated';
 import { InterestsFooter } from './components/InterestsFooter';
 import { useInterestsForm } from './hooks/useInterestsForm';
 
-export function EditInterestsScreen({ navigation }: ScreenProps<'EditInterests'>) {
+export function EditInterestsScreen() {
   const form = useInterestsForm();
+  const closeScreen = useCloseScreen();
 
   useEffect(() => {
-    if (form.isSaved) navigation.goBack();
-  }, [form.isSaved, navigation]);
+    if (form.isSaved) closeScreen();
+  }, [form.isSaved, closeScreen]);
 
   return (
     <Screen>
-      <ScreenHeader title="Your interests" onBack={() => navigation.goBack()} />
+      <ScreenHeader title="Your interests" onBack={closeScreen} />
       <OfflineBanner message="You’re offline. You can save once you’re back." />
       <FormScrollView
         footer={

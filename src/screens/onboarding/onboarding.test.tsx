@@ -1,15 +1,15 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderApp, server, setOffline } from '../../../test/support';
 import { buildAccount, INTERESTS } from '../../../test/support/factories';
+import { pressButton, pressControl } from '../../../test/support/steps';
 
 const CURRENT_YEAR = new Date().getUTCFullYear();
 const BIRTHDAY_LABEL = 'I’ve already had my 18th birthday';
 
 const getButton = (name: string) => screen.getByRole('button', { name });
-const pressButton = (name: string) => userEvent.press(getButton(name));
 
-async function check(...names: (string | RegExp)[]): Promise<void> {
-  for (const name of names) await userEvent.press(await screen.findByRole('checkbox', { name }));
+async function toggleCheckboxes(...names: (string | RegExp)[]): Promise<void> {
+  for (const name of names) await pressControl(name, 'checkbox');
 }
 
 async function submitName(displayName: string): Promise<void> {
@@ -21,7 +21,7 @@ async function submitName(displayName: string): Promise<void> {
 async function enterBirthYear(birthYear: number): Promise<void> {
   await submitName('Ana');
   fireEvent.changeText(screen.getByLabelText('Birth year'), String(birthYear));
-  await check(/I agree/);
+  await toggleCheckboxes(/I agree/);
 }
 
 async function openInterestsStep(): Promise<void> {
@@ -32,18 +32,18 @@ async function openInterestsStep(): Promise<void> {
 it('acceptance 1: Save stays disabled until 3 interests are chosen', async () => {
   await openInterestsStep();
 
-  await check('Jazz', 'Bouldering');
+  await toggleCheckboxes('Jazz', 'Bouldering');
   expect(getButton('Save')).toBeDisabled();
   expect(screen.getByText('2 picked · 1 more to go')).toBeOnTheScreen();
 
-  await check('Ramen');
+  await toggleCheckboxes('Ramen');
   expect(getButton('Save')).toBeEnabled();
 });
 
 it('saves the answers of all steps and opens the tabs', async () => {
   server.respond('put', '/me/profile', buildAccount());
   await openInterestsStep();
-  await check('Jazz', 'Bouldering', 'Ramen');
+  await toggleCheckboxes('Jazz', 'Bouldering', 'Ramen');
   server.respond('get', '/me', buildAccount());
 
   await pressButton('Save');
@@ -80,7 +80,7 @@ it('asks someone who turns 18 this year to confirm the birthday', async () => {
   await enterBirthYear(CURRENT_YEAR - 18);
   expect(getButton('Continue')).toBeDisabled();
 
-  await check(BIRTHDAY_LABEL);
+  await toggleCheckboxes(BIRTHDAY_LABEL);
   expect(getButton('Continue')).toBeEnabled();
 });
 
@@ -93,7 +93,7 @@ it('requires the terms to be accepted', async () => {
 it('returns to the age step when the server asks for the birthday confirmation', async () => {
   server.reject('put', '/me/profile', 422, { code: 'age_confirmation_required' });
   await openInterestsStep();
-  await check('Jazz', 'Bouldering', 'Ramen');
+  await toggleCheckboxes('Jazz', 'Bouldering', 'Ramen');
 
   await pressButton('Save');
 
@@ -102,7 +102,7 @@ it('returns to the age step when the server asks for the birthday confirmation',
 
 it('keeps the chosen interests while offline, and enables Save afterwards', async () => {
   await openInterestsStep();
-  await check('Jazz', 'Bouldering', 'Ramen');
+  await toggleCheckboxes('Jazz', 'Bouldering', 'Ramen');
 
   setOffline(true);
   expect(getButton('Save')).toBeDisabled();

@@ -12,6 +12,7 @@ import {
   ScreenHeader,
   TextField,
 } from '../../design-system';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { ScreenProps } from '../../navigation/types';
 import { LIMITS } from '../../services/api/limits.generated';
@@ -24,15 +25,16 @@ const BIO_INPUT_HEIGHT = 88;
 export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>) {
   const { interests, isAnonymous } = useMember().profile;
   const { draft, updateDraft, ...form } = useProfileForm();
+  const closeScreen = useCloseScreen();
   const isOnline = useIsOnline();
 
   useEffect(() => {
-    if (form.isSaved) navigation.goBack();
-  }, [form.isSaved, navigation]);
+    if (form.isSaved) closeScreen();
+  }, [form.isSaved, closeScreen]);
 
   return (
     <Screen>
-      <ScreenHeader title="Edit profile" onBack={() => navigation.goBack()} />
+      <ScreenHeader title="Edit profile" onBack={closeScreen} />
       <OfflineBanner message="You’re offline. You can save once you’re back." />
       <FormScrollView
         footer={

@@ -2,7 +2,8 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { server } from '../../../test/support';
 import { buildAccount } from '../../../test/support/factories';
 import { buildMediaRef } from '../../../test/support/mediaFactories';
-import { getProfileChanges, openScreen, pressControl } from '../../../test/support/peopleSteps';
+import { getProfileChanges, openScreen } from '../../../test/support/peopleSteps';
+import { pressButton } from '../../../test/support/steps';
 import { navigationRef } from '../../navigation/navigationRef';
 import { getErrorCodeText } from '../../services/api/errorMessages';
 import { LIMITS } from '../../services/api/limits.generated';
@@ -15,7 +16,7 @@ it('saves only the edited field, trimmed, and goes back', async () => {
   await openScreen('EditProfile', undefined);
 
   await fillField('Bio', ' Night walker. ');
-  await pressControl('Save');
+  await pressButton('Save');
 
   await waitFor(() => expect(navigationRef.getCurrentRoute()?.name).toBe('Match'));
   expect(getProfileChanges()).toEqual([{ bio: 'Night walker.' }]);
@@ -25,8 +26,8 @@ it('removes the photo', async () => {
   const account = buildAccount({}, { photo: buildMediaRef({ type: 'photo' }) });
   await openScreen('EditProfile', undefined, account);
 
-  await pressControl('Remove photo');
-  await pressControl('Save');
+  await pressButton('Remove photo');
+  await pressButton('Save');
 
   await waitFor(() => expect(getProfileChanges()).toEqual([{ photoKey: null }]));
 });
@@ -59,8 +60,8 @@ it('asks before discarding typed text', async () => {
   await openScreen('EditProfile', undefined);
   await fillField('Bio', 'Night walker.');
 
-  await pressControl('Back');
-  await pressControl('Keep editing');
+  await pressButton('Back');
+  await pressButton('Keep editing');
 
   expect(screen.getByLabelText('Bio')).toHaveDisplayValue('Night walker.');
 });
@@ -69,8 +70,8 @@ it('keeps typed text across a visit to the interests', async () => {
   await openScreen('EditProfile', undefined);
   await fillField('Bio', 'Night walker.');
 
-  await pressControl(/^Your interests/);
-  await pressControl('Back');
+  await pressButton(/^Your interests/);
+  await pressButton('Back');
 
   expect(await screen.findByLabelText('Bio')).toHaveDisplayValue('Night walker.');
 });
@@ -80,7 +81,7 @@ it('keeps typed text when the save fails', async () => {
   await fillField('Bio', 'Night walker.');
   server.reject('patch', '/me/profile', 429, { code: 'rate_limited' });
 
-  await pressControl('Save');
+  await pressButton('Save');
 
   expect(await screen.findByText(getErrorCodeText('rate_limited'))).toBeOnTheScreen();
   expect(screen.getByLabelText('Bio')).toHaveDisplayValue('Night walker.');

@@ -3,7 +3,8 @@ import { server, setOffline } from '../../../test/support';
 import { createDeferred } from '../../../test/support/createDeferred';
 import { buildMediaRef } from '../../../test/support/mediaFactories';
 import { buildNamedPerson, buildProfile } from '../../../test/support/peopleFactories';
-import { openScreen, pressControl } from '../../../test/support/peopleSteps';
+import { openScreen } from '../../../test/support/peopleSteps';
+import { pressButton, pressControl } from '../../../test/support/steps';
 import { navigationRef } from '../../navigation/navigationRef';
 import type { Profile } from '../../services/api/people';
 import { queryClient } from '../../services/query/queryClient';
@@ -29,7 +30,7 @@ describe('another member’s profile', () => {
   it('opens the conversation from Message', async () => {
     await openProfile();
 
-    await pressControl('Message');
+    await pressButton('Message');
 
     expect(navigationRef.getCurrentRoute()).toMatchObject({
       name: 'Thread',
@@ -50,7 +51,7 @@ describe('another member’s profile', () => {
   it('opens the page of an interest', async () => {
     await openProfile();
 
-    await pressControl('Poetry');
+    await pressButton('Poetry');
 
     expect(navigationRef.getCurrentRoute()?.params).toEqual({ interestId: 'poetry-id' });
   });
@@ -58,7 +59,7 @@ describe('another member’s profile', () => {
   it('opens the photo in the viewer', async () => {
     await openProfile({ person: { ...THEO, photo: buildMediaRef({ type: 'photo' }) } });
 
-    await pressControl('View profile photo');
+    await pressButton('View profile photo');
 
     expect(await screen.findByRole('img', { name: 'Full-screen photo 1 of 1' })).toBeOnTheScreen();
   });
@@ -69,7 +70,7 @@ describe('another member’s profile', () => {
     server.respond('put', '/users/{id}/follow', followed);
     server.respond('get', '/users/{id}', followed);
 
-    await pressControl('Follow Theo');
+    await pressButton('Follow Theo');
 
     expect(await screen.findByRole('button', { name: '5 Followers' })).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Unfollow Theo' })).toBeOnTheScreen();
@@ -80,7 +81,7 @@ describe('another member’s profile', () => {
     const response = createDeferred();
     server.reject('put', '/users/{id}/follow', 429, { code: 'rate_limited' }, response.promise);
 
-    await pressControl('Follow Theo');
+    await pressButton('Follow Theo');
     await screen.findByRole('button', { name: 'Unfollow Theo' });
     response.resolve();
 
@@ -92,7 +93,7 @@ describe('another member’s profile', () => {
     server.respond('delete', '/users/{id}/mute', undefined);
     server.respond('get', '/users/{id}', buildProfile());
 
-    await pressControl('Unmute');
+    await pressButton('Unmute');
 
     expect(await screen.findByText('No posts yet')).toBeOnTheScreen();
   });
@@ -101,9 +102,9 @@ describe('another member’s profile', () => {
     await openProfile();
     server.respond('post', '/users/{id}/block', undefined);
 
-    await pressControl('Profile options');
-    await pressControl(/^Block,/);
-    await pressControl('Block');
+    await pressButton('Profile options');
+    await pressButton(/^Block,/);
+    await pressButton('Block');
 
     await waitFor(() => expect(navigationRef.getCurrentRoute()?.name).toBe('Match'));
   });
@@ -130,7 +131,7 @@ describe('own profile', () => {
 
     await pressControl('You', 'tab');
     await screen.findByRole('heading', { name: 'Ana' });
-    await pressControl('Settings');
+    await pressButton('Settings');
 
     expect(await screen.findByText('Stay anonymous')).toBeOnTheScreen();
   });
@@ -145,7 +146,7 @@ describe('follow lists', () => {
     await screen.findByRole('button', { name: 'Unfollow Theo' });
     server.respond('get', '/users/{id}/following', { items: [], nextCursor: null });
 
-    await pressControl('Unfollow Theo');
+    await pressButton('Unfollow Theo');
     await waitFor(() => expect(queryClient.isMutating() + queryClient.isFetching()).toBe(0));
 
     expect(await screen.findByRole('button', { name: 'Follow Theo' })).toBeOnTheScreen();
@@ -164,9 +165,9 @@ describe('follow lists', () => {
     await screen.findByRole('button', { name: 'Priya' });
     act(() => navigationRef.navigate('Profile', { userId: THEO.id }));
 
-    await pressControl('Follow Theo');
+    await pressButton('Follow Theo');
     await waitFor(() => expect(queryClient.isMutating()).toBe(0));
-    await pressControl('Back');
+    await pressButton('Back');
 
     expect(await screen.findByRole('button', { name: 'Theo' })).toBeOnTheScreen();
   });

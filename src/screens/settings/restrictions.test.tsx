@@ -1,7 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { server } from '../../../test/support';
 import { buildNamedPerson } from '../../../test/support/peopleFactories';
-import { openScreen, pressControl } from '../../../test/support/peopleSteps';
+import { openScreen } from '../../../test/support/peopleSteps';
+import { pressButton } from '../../../test/support/steps';
 import { getErrorCodeText } from '../../services/api/errorMessages';
 import type { Schemas } from '../../services/api/types';
 
@@ -20,7 +21,7 @@ async function openBlockedPeople(block: Schemas['Block']): Promise<void> {
 it('removes an unblocked person from the list', async () => {
   await openBlockedPeople(PROFILE_BLOCK);
 
-  await pressControl('Unblock Theo');
+  await pressButton('Unblock Theo');
 
   expect(await screen.findByText('No one is blocked')).toBeOnTheScreen();
   expect(server.getRequests('delete', '/me/blocks/{id}')[0]?.path).toBe('/me/blocks/block-id');
@@ -28,10 +29,10 @@ it('removes an unblocked person from the list', async () => {
 
 it('blocks again from Undo', async () => {
   await openBlockedPeople(PROFILE_BLOCK);
-  await pressControl('Unblock Theo');
+  await pressButton('Unblock Theo');
   await screen.findByText('No one is blocked');
 
-  await pressControl('Undo');
+  await pressButton('Undo');
 
   expect(await screen.findByRole('button', { name: 'Unblock Theo' })).toBeOnTheScreen();
 });
@@ -40,7 +41,7 @@ it('keeps the row and says why when an unblock fails', async () => {
   await openBlockedPeople(PROFILE_BLOCK);
   server.reject('delete', '/me/blocks/{id}', 429, { code: 'rate_limited' });
 
-  await pressControl('Unblock Theo');
+  await pressButton('Unblock Theo');
 
   expect(await screen.findByText(getErrorCodeText('rate_limited'))).toBeOnTheScreen();
   await waitFor(() => expect(screen.getByRole('button', { name: 'Unblock Theo' })).toBeEnabled());
@@ -49,7 +50,7 @@ it('keeps the row and says why when an unblock fails', async () => {
 it('lists a session block by alias, and explains why it is permanent', async () => {
   await openBlockedPeople({ ...PROFILE_BLOCK, person: null, alias: 'Violet Fox' });
 
-  await pressControl('Why is the block on Violet Fox permanent?');
+  await pressButton('Why is the block on Violet Fox permanent?');
 
   expect(await screen.findByText(/who was behind the alias/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /^Unblock/ })).not.toBeOnTheScreen();
@@ -61,7 +62,7 @@ it('removes an unmuted person from the list', async () => {
   server.respond('delete', '/users/{id}/mute', () => void (items = []));
   await openScreen('MutedPeople', undefined);
 
-  await pressControl('Unmute Theo');
+  await pressButton('Unmute Theo');
 
   expect(await screen.findByText('No one is muted')).toBeOnTheScreen();
 });

@@ -2,7 +2,8 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderApp, server } from '../../../test/support';
 import { createDeferred } from '../../../test/support/createDeferred';
 import { buildAccount } from '../../../test/support/factories';
-import { getProfileChanges, openScreen, pressControl } from '../../../test/support/peopleSteps';
+import { getProfileChanges, openScreen } from '../../../test/support/peopleSteps';
+import { pressButton, pressControl } from '../../../test/support/steps';
 import { navigationRef } from '../../navigation/navigationRef';
 import { setAppearancePreference, useAppearanceStore } from '../../services/appearanceStore';
 import { getAuthToken } from '../../services/auth/authStore';
@@ -25,7 +26,7 @@ describe('anonymity', () => {
     await openScreen('Settings', undefined);
 
     await pressControl(/^Stay anonymous/, 'switch');
-    await pressControl('Show my name');
+    await pressButton('Show my name');
 
     await waitFor(() => expect(getProfileChanges()).toEqual([{ isAnonymous: false }]));
     expect(getSwitch('Stay anonymous')).not.toBeChecked();
@@ -90,7 +91,7 @@ describe('preferences', () => {
   it('saves the message policy and shows it in its row', async () => {
     await openScreen('Settings', undefined);
 
-    await pressControl(/^Who can message me/);
+    await pressButton(/^Who can message me/);
     await pressControl('Nobody new', 'radio');
 
     await waitFor(() => expect(getProfileChanges()).toEqual([{ dmPolicy: 'none' }]));
@@ -102,7 +103,7 @@ describe('preferences', () => {
   it('stores the appearance on the phone', async () => {
     await openScreen('Settings', undefined);
 
-    await pressControl(/^Appearance/);
+    await pressButton(/^Appearance/);
     await pressControl('Dark', 'radio');
 
     expect(useAppearanceStore.getState().preference).toBe('dark');
@@ -121,7 +122,7 @@ describe('moderation entry', () => {
   it('opens the queue for a moderator', async () => {
     await openScreen('Settings', undefined, buildAccount({ role: 'moderator' }));
 
-    await pressControl('Moderation queue');
+    await pressButton('Moderation queue');
 
     expect(navigationRef.getCurrentRoute()?.name).toBe('ModerationQueue');
   });
@@ -131,9 +132,9 @@ describe('account', () => {
   it('signs out only after a confirmation', async () => {
     await openScreen('Settings', undefined);
 
-    await pressControl('Sign out, ana@example.com');
+    await pressButton('Sign out, ana@example.com');
     expect(getAuthToken()).not.toBeNull();
-    await pressControl('Yes, sign out');
+    await pressButton('Yes, sign out');
 
     await waitFor(() => expect(navigationRef.getCurrentRoute()?.name).toBe('Welcome'));
     expect(getAuthToken()).toBeNull();
@@ -143,9 +144,9 @@ describe('account', () => {
     await openScreen('Settings', undefined);
     server.respond('delete', '/me', undefined);
 
-    await pressControl('Delete account');
+    await pressButton('Delete account');
     fireEvent.changeText(await screen.findByLabelText('Type DELETE to confirm'), 'DELETE');
-    await pressControl('Delete my account');
+    await pressButton('Delete my account');
 
     await waitFor(() => expect(navigationRef.getCurrentRoute()?.name).toBe('Welcome'));
     expect(server.getRequests('delete', '/me')).toHaveLength(1);

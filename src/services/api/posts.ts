@@ -82,6 +82,10 @@ export async function deletePost(postId: string): Promise<void> {
   refetchAfterPostChange();
 }
 
+export function removeCachedPostsByAuthor(userId: string): void {
+  updatePosts(POST_LISTS_KEY, (posts) => posts.filter(({ author }) => author.id !== userId));
+}
+
 /** Records a follow or unfollow in every cached post of `userId`, and refetches the feed. */
 export function setFollowingInPosts(userId: string, isFollowingAuthor: boolean): void {
   updatePosts(POST_LISTS_KEY, (posts) =>

@@ -2,6 +2,8 @@ import { clearAuthSession } from '../auth/authSession';
 import type { CursorListSource } from '../query/cursorList';
 import { queryClient } from '../query/queryClient';
 import { request } from './client';
+import { removeCachedPerson } from './people';
+import { removeCachedPostsByAuthor } from './posts';
 import type { Schemas } from './types';
 
 export const blockListSource: CursorListSource<Schemas['Block']> = {
@@ -21,6 +23,7 @@ function refreshVisibility(): void {
 
 export async function blockUser(id: string): Promise<void> {
   await request('post', '/users/{id}/block', { params: { id } });
+  removeCachedPerson(id);
   refreshVisibility();
 }
 
@@ -36,12 +39,19 @@ export async function deleteBlock(blockId: string): Promise<void> {
 
 export async function setUserMuted(id: string, isMuted: boolean): Promise<void> {
   await request(isMuted ? 'put' : 'delete', '/users/{id}/mute', { params: { id } });
+  if (isMuted) removeCachedPostsByAuthor(id);
   refreshVisibility();
 }
 
-export async function createReport(body: Schemas['ReportInput']): Promise<void> {
+/** `reportedUserId` is null for a session partner, whom only the server can identify. */
+export async function createReport(
+  body: Schemas['ReportInput'],
+  reportedUserId: string | null,
+): Promise<void> {
   await request('post', '/reports', { body });
-  if (body.block) refreshVisibility();
+  if (!body.block) return;
+  if (reportedUserId !== null) removeCachedPerson(reportedUserId);
+  refreshVisibility();
 }
 
 /** Deletes the account on the server, then signs out and erases its data from the phone. */

@@ -1,8 +1,8 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { fakeTokenStore } from '../../../dev/fakes/tokenStore';
 import { renderApp, server, setOffline, TEST_TOKEN } from '../../../test/support';
 import { buildAccount } from '../../../test/support/factories';
+import { readStorage } from '../../../test/support/storageSteps';
 import { navigationRef } from '../../navigation/navigationRef';
 import { request } from '../api/client';
 import { signInWithCode } from '../api/emailSignIn';
@@ -13,10 +13,6 @@ const SECOND_ACCOUNT = buildAccount({ id: 'ben-id', email: 'ben@example.com' });
 const SUSPENSION = { reason: 'spam', endsAt: null, contact: 'support@example.com' };
 
 const findWelcome = () => screen.findByRole('button', { name: 'Send me a code' });
-
-async function readStorage(): Promise<string> {
-  return JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
-}
 
 async function switchToSecondAccount(): Promise<void> {
   await act(signOut);

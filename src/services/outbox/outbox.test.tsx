@@ -1,8 +1,9 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderWithProviders, server, setOffline } from '../../../test/support';
 import { THREAD_ID } from '../../../test/support/chatFactories';
-import { acknowledgeFrame, readStorage, relaunchApp } from '../../../test/support/chatScripts';
+import { acknowledgeFrame } from '../../../test/support/chatScripts';
 import { buildLocalMedia, buildMediaRef } from '../../../test/support/mediaFactories';
+import { readStorage, relaunchApp } from '../../../test/support/storageSteps';
 import { MessageList } from '../../components/chat/MessageList';
 import type { Schemas } from '../api/types';
 import { clearAuthSession } from '../auth/authSession';

@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { ApiError, type ApiErrorCode } from '../api/ApiError';
+import type { Schemas } from '../api/types';
 import { onSignOut } from '../auth/authSession';
 import { type Conversation, getConversationId } from '../messages/conversation';
 import { realtimeClient } from '../realtime/realtimeClient';
@@ -100,6 +101,16 @@ function markSent(clientMessageId: string): void {
   retentionTimers.add(timer);
 }
 
+/** A fetched message proves that its entry arrived, whatever the attempts reported. */
+function confirmMessages(messages: readonly Schemas['Message'][]): void {
+  for (const message of messages) {
+    const isOwnText = message.kind === 'text' && message.sender === 'me';
+    const entry =
+      isOwnText && message.clientMessageId ? findEntry(message.clientMessageId) : undefined;
+    if (entry && entry.delivery.status !== 'sent') markSent(entry.clientMessageId);
+  }
+}
+
 function queueEntry(entry: Omit<OutboxEntry, 'sentAt' | 'delivery'>): void {
   const sentAt = new Date(getServerNow()).toISOString();
   appendEntry({ ...entry, sentAt, delivery: { status: 'sending' } });
@@ -151,4 +162,4 @@ async function start(): Promise<() => void> {
 }
 
 /** Sends the messages of sessions and threads, in order and exactly once. */
-export const outbox = { start, enqueue, retry, discard, discardConversation };
+export const outbox = { start, enqueue, confirmMessages, retry, discard, discardConversation };

@@ -3,6 +3,7 @@ import { request } from '../api/client';
 import { LIMITS } from '../api/limits.generated';
 import type { Schemas } from '../api/types';
 import { mergeMessages } from '../messages/mergeMessages';
+import { outbox } from '../outbox/outbox';
 import { queryClient } from '../query/queryClient';
 import { restartQueries, threadKeys } from './threadCache';
 
@@ -27,8 +28,10 @@ export interface HistoryRange {
 
 type PageQuery = { cursor?: string; afterSequence?: number; aroundSequence?: number };
 
-function fetchPage(id: string, query: PageQuery, signal?: AbortSignal) {
-  return request('get', '/threads/{id}/messages', { params: { id }, query, signal });
+async function fetchPage(id: string, query: PageQuery, signal?: AbortSignal) {
+  const page = await request('get', '/threads/{id}/messages', { params: { id }, query, signal });
+  outbox.confirmMessages(page.items);
+  return page;
 }
 
 function getHistoryKey({ threadId, anchorSequence }: HistoryRange) {

@@ -5,7 +5,14 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useLayoutEffect, useRef, type PropsWithChildren } from 'react';
+import {
+  createContext,
+  type PropsWithChildren,
+  use,
+  useEffect,
+  useLayoutEffect,
+  useRef,
+} from 'react';
 import { BackHandler, Keyboard, View, type StyleProp, type ViewStyle } from 'react-native';
 import { createStyles } from '../../theme/createStyles';
 import { spacing } from '../../tokens/layout';
@@ -16,6 +23,9 @@ import { useSheetRegistration } from './SheetProvider';
 import { useBottomOffset } from './useBottomOffset';
 
 const ANIMATION_CONFIG = { duration: motion.screenDurationMs };
+
+/** False inside a screen that another one covers. Its sheets then wait, with their owners' state. */
+export const SheetVisibilityContext = createContext(true);
 
 interface SheetProps extends PropsWithChildren {
   isOpen: boolean;
@@ -32,8 +42,9 @@ interface SheetProps extends PropsWithChildren {
  * `SheetProvider`, so they see only the contexts above that provider.
  */
 export function Sheet({ isOpen, ...sheetProps }: SheetProps) {
+  const isVisible = use(SheetVisibilityContext);
   // On unmount the portal keeps the last content for the duration of the closing animation.
-  return isOpen ? <PresentedSheet {...sheetProps} /> : null;
+  return isOpen && isVisible ? <PresentedSheet {...sheetProps} /> : null;
 }
 
 function PresentedSheet({

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
@@ -44,14 +45,19 @@ export function usePostForm(initialInterestId: string | undefined, onPosted: () 
     updatePostDraft({ interestIds, clientPostId: null });
   }, [initialInterestId]);
 
+  const navigation = useNavigation();
   const mutation = useMutation({
     mutationFn: async ({ body, interestIds }: PostDraft) => {
       const clientPostId = getOrCreateClientPostId();
       const mediaKeys = (await uploadAll()).map(({ key }) => key);
       return createPost({ clientPostId, body, interestIds, mediaKeys });
     },
-    // Unlike the callback of `mutate`, this one also runs after the screen has closed.
+    // Unlike the callbacks of `mutate`, these also run after the screen has closed.
     onSuccess: settleDraft,
+    onError: () => {
+      if (navigation.isFocused() || !hasDraftContent(usePostDraftStore.getState())) return;
+      showToast({ tone: 'error', message: 'Your post wasn’t published. We kept it as a draft.' });
+    },
   });
 
   function submit(): void {

@@ -1,8 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { StyleSheet, View } from 'react-native';
 import { showErrorToast } from '../../../components/showErrorToast';
 import { Button, FloatingBar, spacing, Text } from '../../../design-system';
+import { useCloseScreen } from '../../../hooks/useCloseScreen';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { acceptRequest } from '../../../services/api/threads';
 import type { Schemas } from '../../../services/api/types';
@@ -17,7 +17,7 @@ export function RequestBar({
   thread: Schemas['Thread'];
   onBlock: () => void;
 }) {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const acceptance = useMutation({
     mutationFn: () => acceptRequest(thread.id),
     onError: showErrorToast,
@@ -50,7 +50,7 @@ export function RequestBar({
           size="small"
           disabled={isDisabled}
           isLoading={deletion.isPending}
-          onPress={() => deletion.mutate(undefined, { onSuccess: () => navigation.goBack() })}
+          onPress={() => deletion.mutate(undefined, { onSuccess: closeScreen })}
           style={styles.action}
         />
         <Button

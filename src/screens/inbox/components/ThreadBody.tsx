@@ -1,3 +1,4 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { ComposerHandle } from '../../../components/chat/Composer';
@@ -5,6 +6,7 @@ import { LockedComposer } from '../../../components/chat/LockedComposer';
 import { toReplyPreview } from '../../../components/chat/messageText';
 import { getErrorCodeText } from '../../../services/api/errorMessages';
 import type { Schemas } from '../../../services/api/types';
+import { getDraft } from '../../../services/threads/draftStore';
 import type { ThreadSubject } from '../hooks/useThreadSubject';
 import { RequestBar } from './RequestBar';
 import { ThreadComposer } from './ThreadComposer';
@@ -27,7 +29,7 @@ function getLockedText({ thread, canMessage }: ThreadSubject): string | null {
 }
 
 export function ThreadBody({ subject, onBlock, ...messagesProps }: ThreadBodyProps) {
-  const { thread } = subject;
+  const { thread, partner } = subject;
   const composerRef = useRef<ComposerHandle>(null);
   const messagesRef = useRef<ThreadMessagesHandle>(null);
   const [replyTo, setReplyTo] = useState<Schemas['ReplyPreview'] | null>(null);
@@ -38,6 +40,11 @@ export function ThreadBody({ subject, onBlock, ...messagesProps }: ThreadBodyPro
     setReplyTo(toReplyPreview(message));
     composerRef.current?.focus();
   }, []);
+
+  // The partner's profile can open the same thread again, and that screen changes the draft.
+  useFocusEffect(
+    useCallback(() => composerRef.current?.setText(getDraft(partner.id)), [partner.id]),
+  );
 
   function handleSent(): void {
     setReplyTo(null);

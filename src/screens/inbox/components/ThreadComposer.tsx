@@ -41,8 +41,13 @@ export function ThreadComposer({
   const { sendMessage, prepareThread } = createThreadSender(subject);
   const hasPhotos = photos.length > 0;
 
+  /** The thread comes first, because a recording has no draft to fall back on. */
+  async function startRecording(): Promise<void> {
+    if (!prepareThread || (await prepareThread())) setMode('recording');
+  }
+
   function submitMessage(body: string, media: LocalMedia[]): void {
-    void sendMessage({ body, media, replyTo });
+    sendMessage({ body, media, replyTo });
     setMode('typing');
     onSent();
   }
@@ -83,7 +88,7 @@ export function ThreadComposer({
             color="secondary"
             accessibilityLabel="Record a voice note"
             disabled={!isOnline}
-            onPress={() => setMode('recording')}
+            onPress={() => void startRecording()}
           />
         }
         recorder={

@@ -1,5 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
 import { ActionSheet, type SheetAction } from '../../../design-system';
+import { useCloseScreen } from '../../../hooks/useCloseScreen';
 import type { ThreadSubject } from '../hooks/useThreadSubject';
 import { listThreadActions } from '../threadActions';
 
@@ -18,11 +18,11 @@ export function ThreadMenu({
   onBlock,
   onClose,
 }: ThreadMenuProps) {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const { thread, partner } = subject;
   const sessionId = thread?.state === 'open' ? thread.sessionId : null;
 
-  const actions: SheetAction[] = thread ? listThreadActions(thread, () => navigation.goBack()) : [];
+  const actions: SheetAction[] = thread ? listThreadActions(thread, closeScreen) : [];
   if (sessionId !== null) {
     actions.unshift({
       label: 'Common Card',
