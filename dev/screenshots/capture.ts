@@ -42,7 +42,8 @@ function scaleText(scale: number): void {
   });
 
   for (const { element, fontFamily, fontSize, lineHeight } of texts) {
-    if (/feather/i.test(fontFamily)) continue;
+    // Icons and the initials of an avatar do not scale on a phone.
+    if (/feather/i.test(fontFamily) || element.parentElement?.ariaHidden === 'true') continue;
     const factor = fontSize >= 25 || fontSize <= 11 ? compactScale : scale;
     element.dataset.scaled = 'true';
     element.style.fontSize = `${fontSize * factor}px`;

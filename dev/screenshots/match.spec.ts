@@ -187,6 +187,23 @@ test('connection', async ({ openApp, backend }) => {
   await capture(page, 'message-not-sent', 1000);
 });
 
+test('loading and errors', async ({ openApp, backend }) => {
+  const sessionPath = `/sessions/${randomUUID()}`;
+  const page = await openApp(await backend.createMember('Mara Okafor'), { path: sessionPath });
+  await expect(page.getByText('This chat is no longer available.')).toBeVisible();
+  await capture(page, 'session-not-found');
+
+  await page.route(backend.url + sessionPath, () => undefined);
+  await page.reload();
+  await expect(getButton(page, 'Back')).toBeVisible();
+  await capture(page, 'session-loading');
+
+  await page.route(backend.url + sessionPath, (route) => route.fulfill({ status: 500 }));
+  await page.reload();
+  await expect(getButton(page, 'Try again')).toBeVisible();
+  await capture(page, 'session-error');
+});
+
 test('time warnings and a declined reveal', async ({ openApp, backend }) => {
   const member = await backend.createMember('Mara Okafor', OWN_SLUGS);
   const page = await openApp(member);

@@ -1,6 +1,5 @@
 import { View } from 'react-native';
 import { createStyles, Icon, IconButton, sizes, Text, Touchable } from '../../design-system';
-import { getErrorText } from '../../services/api/errorMessages';
 import type { LocalMedia } from '../../services/media/localMedia';
 import type { MediaUpload } from '../../services/media/uploadGroup';
 import { MediaImage } from './MediaImage';
@@ -21,26 +20,17 @@ interface AttachmentTilesProps {
 /** The attachments of a form, each with its upload progress, retry and removal. */
 export function AttachmentTiles({ uploads, onRetry, onRemove }: AttachmentTilesProps) {
   const styles = useStyles();
-  const failedUpload = uploads.find((upload) => upload.status === 'failed');
-  if (uploads.length === 0) return null;
   return (
-    <View style={styles.root}>
-      <View style={styles.tiles}>
-        {uploads.map((upload, index) => (
-          <AttachmentTile
-            key={upload.media.id}
-            upload={upload}
-            name={`${TYPE_NAMES[upload.media.type]}${uploads.length > 1 ? ` ${index + 1}` : ''}`}
-            onRetry={() => onRetry(upload.media.id)}
-            onRemove={() => onRemove(upload.media)}
-          />
-        ))}
-      </View>
-      {failedUpload && (
-        <Text role="alert" variant="bodySmall" color="danger">
-          {getErrorText(failedUpload.error)}
-        </Text>
-      )}
+    <View style={styles.tiles}>
+      {uploads.map((upload, index) => (
+        <AttachmentTile
+          key={upload.media.id}
+          upload={upload}
+          name={`${TYPE_NAMES[upload.media.type]}${uploads.length > 1 ? ` ${index + 1}` : ''}`}
+          onRetry={() => onRetry(upload.media.id)}
+          onRemove={() => onRemove(upload.media)}
+        />
+      ))}
     </View>
   );
 }
@@ -88,7 +78,6 @@ function AttachmentTile({ upload, name, onRetry, onRemove }: AttachmentTileProps
 const useStyles = createStyles(({ colors, radii, spacing }) => {
   const centered = { alignItems: 'center', justifyContent: 'center' } as const;
   return {
-    root: { gap: spacing.sm },
     tiles: {
       flexDirection: 'row',
       flexWrap: 'wrap',

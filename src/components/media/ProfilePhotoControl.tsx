@@ -70,7 +70,7 @@ export function ProfilePhotoControl(props: ProfilePhotoControlProps) {
         </View>
       </View>
       {upload?.status === 'failed' && (
-        <Text role="alert" variant="bodySmall" color="danger">
+        <Text role="alert" variant="caption" color="danger">
           {getErrorText(upload.error)}
         </Text>
       )}

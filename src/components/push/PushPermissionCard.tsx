@@ -22,7 +22,7 @@ export function PushPermissionCard({ surface, style }: PushPermissionCardProps) 
 
   const dismiss = () => dismissPushPrompt(surface);
   return (
-    <Card variant="surface" style={[styles.card, style]}>
+    <Card variant={surface === 'match' ? 'raised' : 'surface'} style={[styles.card, style]}>
       <View style={styles.row}>
         <IconTile icon="bell" pastel="blue" />
         <Text variant="bodySmall" style={styles.text}>

@@ -42,7 +42,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
             <Orb size={Math.round(height * ORB_HEIGHT_RATIO)} label="15?" hasRings={false} />
           </Entrance>
           <Entrance index={2}>
-            <Text role="heading" variant="hero">
+            <Text role="heading" variant="hero" style={styles.wordmark}>
               Quindi
             </Text>
           </Entrance>
@@ -113,6 +113,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xxl,
   },
   orb: { marginBottom: spacing.xl },
+  wordmark: { marginBottom: spacing.sm },
   form: { gap: spacing.md },
   legal: {
     flexDirection: 'row',

@@ -140,7 +140,7 @@ export function HomeScreen() {
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingTop: spacing.xs, paddingHorizontal: spacing.gutter },
   texts: { gap: spacing.xs, marginTop: spacing.md },
-  footer: { gap: spacing.sm, marginTop: spacing.xl },
+  footer: { gap: spacing.lg, marginTop: spacing.xl },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   button: { flexGrow: 1 },
   cancel: { alignSelf: 'center', minWidth: 160 },

@@ -12,7 +12,6 @@ import {
   ListRow,
   PersonRow,
   PersonRowSkeleton,
-  radii,
   Screen,
   ScreenHeader,
   SectionHeading,
@@ -119,9 +118,17 @@ function ReportSkeleton() {
   return (
     <View style={styles.content}>
       <PersonRowSkeleton rowCount={1} />
-      <Skeleton height={72} radius={radii.card} />
+      <Card variant="surface" style={styles.reason}>
+        <Skeleton width={spacing.xxxl} height={spacing.xxxl} />
+        <Skeleton width="50%" />
+      </Card>
       <Skeleton width="45%" style={styles.heading} />
-      <Skeleton height={220} radius={radii.card} />
+      <Card variant="surface" style={styles.reasonCard}>
+        <Skeleton width="35%" height={spacing.md} />
+        <Skeleton />
+        <Skeleton width="90%" />
+        <Skeleton width="60%" />
+      </Card>
     </View>
   );
 }

@@ -74,6 +74,7 @@ export function Button({
 const useStyles = createStyles(({ colors, radii, spacing }) => ({
   button: {
     minHeight: sizes.control,
+    maxWidth: '100%',
     justifyContent: 'center',
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,

@@ -28,14 +28,16 @@ export function Banner({ tone, message, icon = tones[tone].icon, action, style }
   const { fill, text } = useTheme().pastels[pastel];
   return (
     <View style={[styles.banner, { backgroundColor: fill }, style]}>
-      <Icon name={icon} pastel={pastel} size={16} />
-      <Text
-        role={tone === 'info' ? 'status' : 'alert'}
-        variant="chip"
-        style={[styles.message, { color: text }]}
-      >
-        {message}
-      </Text>
+      <View style={styles.content}>
+        <Icon name={icon} pastel={pastel} size={16} />
+        <Text
+          role={tone === 'info' ? 'status' : 'alert'}
+          variant="chip"
+          style={[styles.message, { color: text }]}
+        >
+          {message}
+        </Text>
+      </View>
       {action && <InlineAction {...action} />}
     </View>
   );
@@ -44,10 +46,20 @@ export function Banner({ tone, message, icon = tones[tone].icon, action, style }
 const useStyles = createStyles(({ radii, spacing }) => ({
   banner: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.sm,
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm,
     paddingHorizontal: spacing.md,
     borderRadius: radii.row,
+  },
+  // At large text sizes `action` wraps to its own line instead of narrowing the message.
+  content: {
+    flexGrow: 1,
+    flexBasis: '58%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
   },
   message: { flex: 1, paddingVertical: 10 },
 }));

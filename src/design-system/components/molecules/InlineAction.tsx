@@ -20,5 +20,5 @@ export function InlineAction({ label, onPress }: LabelledAction) {
 }
 
 const styles = StyleSheet.create({
-  action: { maxWidth: '45%', justifyContent: 'center', paddingLeft: spacing.xs },
+  action: { flexShrink: 1, justifyContent: 'center', paddingLeft: spacing.xs },
 });

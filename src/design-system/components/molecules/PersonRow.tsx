@@ -101,7 +101,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.md,
   },
   // At large text sizes `trailing` wraps to its own line instead of truncating the name.
-  flexible: { flexGrow: 1, flexBasis: '50%' },
+  flexible: { flexGrow: 1, flexBasis: '58%' },
   identity: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -3,13 +3,16 @@ import { createStyles } from '../../theme/createStyles';
 import { Text } from '../atoms/Text';
 import { Touchable } from '../atoms/Touchable';
 
+/** Exceeds every label at the default text size, which keeps the tiles equally wide. */
+const LABEL_MIN_WIDTH = 64;
+
 interface StatTileProps {
   value: number | string;
   label: string;
   onPress?: () => void;
 }
 
-/** A count above its label. Tiles share the width of their row equally. */
+/** A count above its label. Tiles share a wrapping row, and wrap at large text sizes. */
 export function StatTile({ value, label, onPress }: StatTileProps) {
   const styles = useStyles();
   const accessibilityLabel = `${value} ${label}`;
@@ -18,7 +21,7 @@ export function StatTile({ value, label, onPress }: StatTileProps) {
       <Text variant="button" numberOfLines={1}>
         {value}
       </Text>
-      <Text variant="caption" color="secondary" numberOfLines={1} adjustsFontSizeToFit>
+      <Text variant="caption" color="secondary" align="center" style={styles.label}>
         {label}
       </Text>
     </>
@@ -40,7 +43,7 @@ export function StatTile({ value, label, onPress }: StatTileProps) {
 
 const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
   tile: {
-    flex: 1,
+    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     minHeight: sizes.bar,
@@ -50,4 +53,5 @@ const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  label: { minWidth: LABEL_MIN_WIDTH },
 }));

@@ -12,14 +12,12 @@ interface FormScrollViewProps {
   /** Stays at the bottom of the screen, or directly above the open keyboard. */
   footer?: ReactNode;
   contentStyle?: StyleProp<ViewStyle>;
-  footerStyle?: StyleProp<ViewStyle>;
 }
 
 /** The scrolling, keyboard-aware body of a form, with a gutter, inside a default `Screen`. */
 export function FormScrollView({
   footer,
   contentStyle,
-  footerStyle,
   children,
 }: PropsWithChildren<FormScrollViewProps>) {
   const styles = useStyles();
@@ -39,7 +37,7 @@ export function FormScrollView({
         <KeyboardStickyView
           offset={{ opened: bottomOffset - spacing.md }}
           onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-          style={[styles.footer, footerStyle]}
+          style={styles.footer}
         >
           {footer}
         </KeyboardStickyView>
@@ -64,5 +62,7 @@ const useStyles = createStyles(({ colors }) => ({
     // Cancels the bottom padding, which only covers the gap above the keyboard.
     marginBottom: -spacing.md,
     backgroundColor: colors.background,
+    // Fades out the content that scrolls below the footer.
+    boxShadow: `0px -${spacing.sm}px ${spacing.sm}px ${colors.background}`,
   },
 }));

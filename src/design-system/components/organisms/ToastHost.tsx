@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import type { PastelName } from '../../tokens/colors';
-import { spacing } from '../../tokens/layout';
+import { sizes, spacing } from '../../tokens/layout';
 import { Entrance } from '../atoms/Entrance';
 import type { IconName } from '../atoms/Icon';
 import { IconTile } from '../atoms/IconTile';
@@ -43,7 +43,7 @@ function dismissToast() {
 /** Renders the current toast over the top of the window. Mount it once, last in the root. */
 export function ToastHost() {
   const { toast, toastId } = useToastStore();
-  const top = useSafeAreaInsets().top + spacing.sm;
+  const top = useSafeAreaInsets().top + spacing.xs;
 
   useEffect(() => {
     if (!toast) return;
@@ -82,6 +82,12 @@ export function ToastHost() {
 
 const styles = StyleSheet.create({
   host: { position: 'absolute', left: 0, right: 0 },
-  toast: { gap: spacing.md, paddingHorizontal: spacing.md },
-  message: { flex: 1, paddingVertical: spacing.sm },
+  // Larger than a header on every side, so that no corner of a header control shows behind it.
+  toast: {
+    minHeight: sizes.bar + spacing.sm,
+    gap: spacing.md,
+    marginHorizontal: spacing.md,
+    paddingHorizontal: spacing.lg,
+  },
+  message: { flexGrow: 1, flexBasis: '45%', paddingVertical: spacing.sm },
 });

@@ -53,7 +53,7 @@ export function CodeInput({ code, onChangeText, onSubmit, errorMessage }: CodeIn
         />
       </View>
       {errorMessage !== null && (
-        <Text role="alert" variant="bodySmall" color="danger">
+        <Text role="alert" variant="caption" color="danger">
           {errorMessage}
         </Text>
       )}

@@ -74,6 +74,7 @@ export function usePostForm(initialInterestId: string | undefined, onPosted: () 
   const errors: DraftErrors = hasSubmitted
     ? getDraftErrors(draft)
     : { body: getLengthError(draft.body) };
+  const failure = uploads.find((upload) => upload.status === 'failed')?.error ?? mutation.error;
 
   return {
     draft,
@@ -82,6 +83,6 @@ export function usePostForm(initialInterestId: string | undefined, onPosted: () 
     retryUpload: retry,
     submit,
     isPosting: mutation.isPending,
-    failureMessage: mutation.error && getErrorText(mutation.error),
+    failureMessage: failure ? getErrorText(failure) : null,
   };
 }

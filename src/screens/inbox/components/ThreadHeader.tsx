@@ -1,7 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { PersonAvatar } from '../../../components/PersonAvatar';
-import { FloatingBar, IconButton, spacing, Text, Touchable } from '../../../design-system';
+import {
+  FloatingBar,
+  IconButton,
+  maxFontScale,
+  spacing,
+  Text,
+  Touchable,
+} from '../../../design-system';
 import { formatCount } from '../../../utils/text';
 import type { ThreadSubject } from '../hooks/useThreadSubject';
 
@@ -57,11 +64,21 @@ function PartnerIdentity({ subject }: { subject: ThreadSubject }) {
     <>
       <PersonAvatar person={partner} />
       <View style={styles.texts}>
-        <Text role="heading" variant="label" numberOfLines={1}>
+        <Text
+          role="heading"
+          variant="label"
+          numberOfLines={1}
+          maxFontSizeMultiplier={maxFontScale.compact}
+        >
           {partner.name}
         </Text>
         {subtitle !== null && (
-          <Text variant="caption" color="secondary" numberOfLines={subject.myHandle ? 2 : 1}>
+          <Text
+            variant="caption"
+            color="secondary"
+            numberOfLines={subject.myHandle ? 2 : 1}
+            maxFontSizeMultiplier={maxFontScale.compact}
+          >
             {subtitle}
           </Text>
         )}

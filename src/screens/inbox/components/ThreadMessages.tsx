@@ -66,7 +66,7 @@ export function ThreadMessages({
   function getMessageActions(message: TextMessage): SheetAction[] {
     if (message.sender === 'partner') {
       return isOnline
-        ? [{ label: 'Report', icon: 'flag', isDanger: true, onPress: () => onReport(message) }]
+        ? [{ label: 'Report', icon: 'flag', pastel: 'yellow', onPress: () => onReport(message) }]
         : [];
     }
     return isWritable

@@ -3,10 +3,23 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PersonAvatar } from '../../../components/PersonAvatar';
 import { REPORT_REASONS } from '../../../components/safety/reportReasons';
-import { Card, Chip, ChipGroup, Icon, spacing, Text, Touchable } from '../../../design-system';
+import {
+  Card,
+  Chip,
+  ChipGroup,
+  Icon,
+  radii,
+  sizes,
+  Skeleton,
+  spacing,
+  Text,
+  Touchable,
+} from '../../../design-system';
 import type { Schemas } from '../../../services/api/types';
 import { formatDayAndTime } from '../../../utils/time';
 import { TARGET_LABELS } from '../moderationText';
+
+const SKELETON_EXCERPT_WIDTHS = ['90%', '65%', '80%', '55%'] as const;
 
 export const QueuedReportCard = memo(function QueuedReportCard({
   report,
@@ -50,9 +63,26 @@ export const QueuedReportCard = memo(function QueuedReportCard({
   );
 });
 
+export function ReportQueueSkeleton() {
+  return SKELETON_EXCERPT_WIDTHS.map((width) => (
+    <Card key={width} variant="surface" style={[styles.item, styles.card]}>
+      <View style={styles.identity}>
+        <Skeleton width={sizes.avatarSmall} height={sizes.avatarSmall} radius={radii.round} />
+        <View style={styles.skeletonTexts}>
+          <Skeleton width="40%" />
+          <Skeleton width="65%" height={spacing.md} />
+        </View>
+      </View>
+      <Skeleton width={width} />
+      <Skeleton width="45%" height={sizes.chipSmall} />
+    </Card>
+  ));
+}
+
 const styles = StyleSheet.create({
   item: { marginHorizontal: spacing.gutter, marginTop: spacing.sm, marginBottom: spacing.xs },
   card: { gap: spacing.md },
   identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  skeletonTexts: { flex: 1, gap: spacing.sm },
   texts: { flex: 1, gap: spacing.xxs },
 });

@@ -1,11 +1,8 @@
-import { StyleSheet, View } from 'react-native';
 import { PagedList } from '../../../components/lists/PagedList';
-import { EmptyState, radii, Skeleton, spacing } from '../../../design-system';
+import { EmptyState } from '../../../design-system';
 import { useCursorList } from '../../../hooks/useCursorList';
 import { reportQueueSource } from '../../../services/api/moderation';
-import { QueuedReportCard } from './QueuedReportCard';
-
-const SKELETON_CARD_HEIGHTS = [140, 110, 140, 140];
+import { QueuedReportCard, ReportQueueSkeleton } from './QueuedReportCard';
 
 export function ReportQueue() {
   const list = useCursorList(reportQueueSource);
@@ -14,13 +11,7 @@ export function ReportQueue() {
       list={list}
       keyExtractor={(report) => report.id}
       renderItem={({ item }) => <QueuedReportCard report={item} />}
-      skeleton={
-        <View style={styles.skeleton}>
-          {SKELETON_CARD_HEIGHTS.map((height, index) => (
-            <Skeleton key={index} height={height} radius={radii.card} />
-          ))}
-        </View>
-      }
+      skeleton={<ReportQueueSkeleton />}
       empty={
         <EmptyState
           icon="shield"
@@ -32,7 +23,3 @@ export function ReportQueue() {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  skeleton: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingTop: spacing.sm },
-});

@@ -18,6 +18,7 @@ import { ProfilePhoto } from './ProfilePhoto';
 
 /** Shown for a count that has not loaded. */
 const UNKNOWN_COUNT = '–';
+const STAT_TILE_COUNT = 3;
 
 interface ProfileSummaryProps {
   profile: Pick<Profile, 'person' | 'bio' | 'interests'> & Partial<Profile>;
@@ -72,7 +73,17 @@ export function ProfileSummarySkeleton() {
       <Skeleton width={sizes.avatarLarge} height={sizes.avatarLarge} radius={radii.round} />
       <Skeleton width="55%" height={spacing.xxxl} />
       <Skeleton width="85%" height={spacing.lg} />
-      <Skeleton height={sizes.bar} radius={radii.row} />
+      <View style={styles.counts}>
+        {Array.from({ length: STAT_TILE_COUNT }, (_, index) => (
+          <Skeleton
+            key={index}
+            width="auto"
+            height={sizes.bar}
+            radius={radii.row}
+            style={styles.countSkeleton}
+          />
+        ))}
+      </View>
       <Skeleton height={sizes.control} radius={radii.button} />
     </View>
   );
@@ -83,6 +94,7 @@ const styles = StyleSheet.create({
   identity: { gap: spacing.xs },
   nameRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   name: { maxWidth: '100%' },
-  counts: { flexDirection: 'row', gap: spacing.sm },
+  counts: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  countSkeleton: { flex: 1 },
   postsHeading: { marginTop: spacing.sm },
 });

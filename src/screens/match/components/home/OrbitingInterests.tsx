@@ -14,7 +14,9 @@ import { Entrance, InterestChip, spacing } from '../../../../design-system';
 import type { Schemas } from '../../../../services/api/types';
 
 const ORBIT_PERIOD_MS = 40_000;
-const ORBITING_MAX_COUNT = 5;
+/** Around an orb below `COMPACT_ORB_SIZE`, more chips would overlap. */
+const ORBITING_MAX_COUNTS = { regular: 5, compact: 3 };
+const COMPACT_ORB_SIZE = 180;
 /** Orbit radii as fractions of the orb's diameter: its two rings. */
 const RADIUS_RATIOS = { inner: 0.63, outer: 0.72 };
 /** Starts the first chip at the top left. */
@@ -28,7 +30,8 @@ interface OrbitingInterestsProps {
 /** Decorative chips that circle the centre of their parent. Still under Reduce Motion. */
 export function OrbitingInterests({ interests, orbSize }: OrbitingInterestsProps) {
   const turns = useSharedValue(0);
-  const orbitingInterests = interests.slice(0, ORBITING_MAX_COUNT);
+  const maxCount = ORBITING_MAX_COUNTS[orbSize < COMPACT_ORB_SIZE ? 'compact' : 'regular'];
+  const orbitingInterests = interests.slice(0, maxCount);
 
   useEffect(() => {
     turns.set(withRepeat(withTiming(1, { duration: ORBIT_PERIOD_MS, easing: Easing.linear }), -1));

@@ -18,7 +18,7 @@ const DISSOLVE_DURATION_MS = 1100;
 const DIAMETER = 144;
 /** The rim of each sphere that remains around the photo. */
 const RIM_WIDTH = 5;
-const RIPPLE_SIZE = 320;
+const RIPPLE_SIZE = 220;
 /** The distance of each centre from the middle, before and after the dissolve. */
 const CENTER_OFFSETS = { start: DIAMETER * 0.31, end: DIAMETER * 0.45 };
 const PHOTO_START_SCALE = 0.7;
