@@ -1,8 +1,7 @@
-import { StyleSheet, View } from 'react-native';
-import { ActionSheet, type SheetAction, showToast, spacing, Text } from '../../design-system';
+import { ActionSheet, type SheetAction, showToast } from '../../design-system';
 import { setUserMuted } from '../../services/api/safety';
 import type { Schemas } from '../../services/api/types';
-import { PersonAvatar } from '../PersonAvatar';
+import { PersonMenuHeading } from '../PersonMenuHeading';
 import { getAnonymousPortrait } from '../portraits';
 import { showErrorToast } from '../showErrorToast';
 import { getTargetName, isTargetBlocked, type SafetyTarget } from './safetyTarget';
@@ -84,17 +83,7 @@ export function SafetyMenu({
   const safetyActions = person.appearance === 'deleted' ? [] : listSafetyActions();
   return (
     <ActionSheet isOpen onClose={onClose} actions={[...leadingActions, ...safetyActions]}>
-      <View style={styles.identity}>
-        <PersonAvatar person={person} />
-        <Text role="heading" variant="heading" numberOfLines={2} style={styles.name}>
-          {name}
-        </Text>
-      </View>
+      <PersonMenuHeading person={person} />
     </ActionSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  name: { flex: 1 },
-});

@@ -1,6 +1,7 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { toAvatarProps } from '../../components/PersonAvatar';
-import { Button, EmptyState, PersonRow, Sheet, Text } from '../../design-system';
+import { Button, EmptyState, PersonRow, Sheet, spacing, Text } from '../../design-system';
 import { blockListSource, blockUser, deleteBlock } from '../../services/api/safety';
 import type { Schemas } from '../../services/api/types';
 import { RemoveRestrictionButton, RestrictionList } from './components/RestrictionList';
@@ -65,8 +66,10 @@ export function BlockedPeopleScreen() {
           You made it in an anonymous chat. If you could undo it, their profile and posts would
           reappear and show you who was behind the alias. The same rule keeps you anonymous too.
         </Text>
-        <Button label="Got it" onPress={closeExplanation} />
+        <Button label="Got it" onPress={closeExplanation} style={styles.acknowledgement} />
       </Sheet>
     </>
   );
 }
+
+const styles = StyleSheet.create({ acknowledgement: { marginTop: spacing.sm } });

@@ -3,6 +3,7 @@ import { useCallback, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { PersonList } from '../../../components/lists/PersonList';
 import { PushPermissionCard } from '../../../components/push/PushPermissionCard';
+import { PersonMenuHeading } from '../../../components/PersonMenuHeading';
 import { ActionSheet, spacing, Text, useTabBarInset } from '../../../design-system';
 import type { Schemas } from '../../../services/api/types';
 import type { InboxFilter } from '../../../services/threads/threadCache';
@@ -62,10 +63,11 @@ export function ThreadList({ list, filter, onShowAll }: ThreadListProps) {
       {menuThread && (
         <ActionSheet
           isOpen
-          title={menuThread.partner.name}
           actions={listThreadActions(menuThread)}
           onClose={() => setMenuThread(null)}
-        />
+        >
+          <PersonMenuHeading person={menuThread.partner} />
+        </ActionSheet>
       )}
     </>
   );

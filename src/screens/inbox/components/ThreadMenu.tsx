@@ -1,3 +1,4 @@
+import { PersonMenuHeading } from '../../../components/PersonMenuHeading';
 import { ActionSheet, type SheetAction } from '../../../design-system';
 import { useCloseScreen } from '../../../hooks/useCloseScreen';
 import type { ThreadSubject } from '../hooks/useThreadSubject';
@@ -38,5 +39,9 @@ export function ThreadMenu({
       { label: 'Block', icon: 'slash', isDanger: true, onPress: onBlock },
     );
   }
-  return <ActionSheet isOpen title={partner.name} actions={actions} onClose={onClose} />;
+  return (
+    <ActionSheet isOpen actions={actions} onClose={onClose}>
+      <PersonMenuHeading person={partner} />
+    </ActionSheet>
+  );
 }

@@ -48,14 +48,14 @@ export function SessionSheets({ session, openSheet, onOpenSheet, onClose }: Sess
       label: isMuted ? 'Unmute' : 'Mute',
       description: isMuted ? 'Get notifications from this chat' : 'No notifications from this chat',
       icon: isMuted ? 'bell' : 'bell-off',
-      pastel: 'purple',
+      pastel: 'orange',
       onPress: () => mute.mutate(!isMuted),
     },
     {
       label: 'Leave',
       description: 'Ends the chat for both of you',
       icon: 'log-out',
-      pastel: 'orange',
+      pastel: 'purple',
       onPress: () => onOpenSheet('leave'),
     },
   ];
