@@ -47,7 +47,7 @@ const MESSAGES: Record<ApiErrorCode, string> = {
 
   invalid_attachment: 'We couldn’t attach that. Remove it and add it again.',
   unsupported_media: 'We can’t use that kind of file. Try another one.',
-  storage_unavailable: 'We couldn’t store that file. Please try again in a moment.',
+  storage_unavailable: 'We couldn’t store that file. Try again soon.',
   too_many_photos: `A post can have up to ${LIMITS.postPhotoMaxCount} photos.`,
   photo_too_large: `That photo is too large. The limit is ${LIMITS.photoMaxBytes / BYTES_PER_MEGABYTE} MB.`,
   video_too_large: `That video is too large. The limit is ${LIMITS.videoMaxBytes / BYTES_PER_MEGABYTE} MB.`,

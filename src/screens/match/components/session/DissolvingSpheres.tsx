@@ -10,7 +10,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { PersonAvatar } from '../../../../components/PersonAvatar';
 import type { Portrait } from '../../../../components/portraits';
-import { Ripple, Sphere } from '../../../../design-system';
+import { Ripple, spacing, Sphere } from '../../../../design-system';
 import type { Schemas } from '../../../../services/api/types';
 
 export const DISSOLVE_DELAY_MS = 600;
@@ -18,7 +18,7 @@ const DISSOLVE_DURATION_MS = 1100;
 const DIAMETER = 144;
 /** The rim of each sphere that remains around the photo. */
 const RIM_WIDTH = 5;
-const RIPPLE_SIZE = 220;
+const RIPPLE_SIZE = 280;
 /** The distance of each centre from the middle, before and after the dissolve. */
 const CENTER_OFFSETS = { start: DIAMETER * 0.31, end: DIAMETER * 0.45 };
 const PHOTO_START_SCALE = 0.7;
@@ -81,7 +81,13 @@ function DissolvingSphere({ alias, person, direction, progress }: DissolvingSphe
 }
 
 const styles = StyleSheet.create({
-  stage: { alignSelf: 'stretch', height: DIAMETER, alignItems: 'center', justifyContent: 'center' },
+  stage: {
+    alignSelf: 'stretch',
+    height: DIAMETER,
+    marginBottom: spacing.lg,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   layer: { position: 'absolute' },
   photo: { position: 'absolute', top: RIM_WIDTH, left: RIM_WIDTH },
 });

@@ -34,4 +34,6 @@ export function SessionFallback({ query }: { query: UseQueryResult }) {
   );
 }
 
-const styles = StyleSheet.create({ card: { margin: spacing.gutter } });
+const styles = StyleSheet.create({
+  card: { marginHorizontal: spacing.gutter, marginVertical: 'auto' },
+});
