@@ -22,7 +22,7 @@ export { InterestChip } from './components/atoms/InterestChip';
 export { ProgressBar, StepIndicator } from './components/atoms/ProgressBar';
 export { ProgressRing } from './components/atoms/ProgressRing';
 export { Ripple } from './components/atoms/Ripple';
-export { Toggle, Checkbox, Radio } from './components/atoms/SelectionControls';
+export { Checkbox } from './components/atoms/Checkbox';
 export { Skeleton } from './components/atoms/Skeleton';
 export { Sphere } from './components/atoms/Sphere';
 export { Spinner } from './components/atoms/Spinner';
