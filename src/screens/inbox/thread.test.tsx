@@ -146,7 +146,7 @@ describe('reading', () => {
 
   test('does not mark a message read while another screen covers the thread', async () => {
     await renderThread();
-    act(() => navigationRef.navigate('NewMessage'));
+    act(() => navigationRef.navigate('Legal', { document: 'terms' }));
     await server.emit({ type: 'dm.message', threadId: THREAD_ID, message: buildTextMessage(2) });
     await screen.findByText('Message 2', { includeHiddenElements: true });
     await waitFor(() => expect(queryClient.isFetching()).toBe(0));
