@@ -92,7 +92,7 @@ export async function getMatchStatus(context: Context, userId: string): Promise<
 }
 
 export const requestExpirySweep: Sweep = {
-  name: 'match-request-expiry',
+  name: 'matchRequestExpiry',
   intervalMs: 500,
   run: ({ db, clock }) =>
     db.transaction().execute(async (transaction) => {

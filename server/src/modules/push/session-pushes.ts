@@ -44,7 +44,7 @@ function selectRecipients(db: Database, { kind, sessionIds }: SessionPushBatch) 
 }
 
 export const sessionPushJob = defineJob({
-  name: 'send-session-push',
+  name: 'sendSessionPush',
   payloadSchema: sessionPushSchema,
   maxAttemptCount: MAX_ATTEMPT_COUNT,
   async run({ db, pushSender }, { userId, sessionId, kind }) {
@@ -58,7 +58,7 @@ export const sessionPushJob = defineJob({
 
 /** Adds a job for each recipient, outside the transaction that holds the sessions' locks. */
 export const sessionPushFanOutJob = defineJob({
-  name: 'fan-out-session-pushes',
+  name: 'fanOutSessionPushes',
   payloadSchema: sessionPushBatchSchema,
   maxAttemptCount: MAX_ATTEMPT_COUNT,
   async run({ db }, batch) {

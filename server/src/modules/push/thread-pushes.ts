@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { SECONDS_PER_DAY } from '../../clock.js';
 import type { Context } from '../../context.js';
 import type { Database } from '../../db/database.js';
+import { repeatBatches } from '../../jobs/batches.js';
 import { defineJob, enqueueJobs } from '../../jobs/job.js';
 import type { Sweep } from '../../jobs/sweep.js';
 import { loadPersons } from '../people/person.js';
@@ -31,7 +32,7 @@ async function filterPendingPushes(db: Database, pushes: readonly ThreadPush[]) 
 }
 
 export const threadPushJob = defineJob({
-  name: 'send-thread-push',
+  name: 'sendThreadPush',
   payloadSchema: threadPushSchema,
   maxAttemptCount: MAX_ATTEMPT_COUNT,
   async run(context, push) {
@@ -69,10 +70,7 @@ function enqueueDuePushes({ db, clock }: Context): Promise<number> {
 }
 
 export const threadPushSweep: Sweep = {
-  name: 'thread-pushes',
+  name: 'threadPushes',
   intervalMs: 1000,
-  async run(context) {
-    let claimedCount = BATCH_SIZE;
-    while (claimedCount === BATCH_SIZE) claimedCount = await enqueueDuePushes(context);
-  },
+  run: (context) => repeatBatches(BATCH_SIZE, () => enqueueDuePushes(context)),
 };
