@@ -7,6 +7,7 @@ import {
   getMessageList,
   getThreadRow,
   openMenu,
+  scrollMessages,
 } from '../../test/e2e/steps/directMessages';
 import { getButton, getComposer, sendMessage } from '../../test/e2e/steps/match';
 import { capture } from './capture';
