@@ -41,7 +41,7 @@ export const privacyPolicy = {
       heading: 'What a block gives away',
       paragraphs: [
         'We never tell anyone that you muted, blocked or reported them. But a block hides your profiles and posts from each other and closes your conversation, so the other person may work it out.',
-        'That is also true of a block in a timed chat: if one of you had already seen the other’s profile, its disappearance could suggest who was behind the alias.',
+        'That is also true of a block in a timed chat: someone who looks for the profile that disappeared can work out which one was behind the alias. If you’re anonymous, that gives away your handle, never your name or photo.',
       ],
     },
     {
