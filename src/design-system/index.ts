@@ -58,3 +58,4 @@ export { SpherePair } from './components/organisms/SpherePair';
 export { TabBar, useTabBarInset } from './components/organisms/TabBar';
 export { showToast, ToastHost } from './components/organisms/ToastHost';
 export { useBottomOffset } from './components/organisms/useBottomOffset';
+export { useIsLargeText } from './theme/useIsLargeText';

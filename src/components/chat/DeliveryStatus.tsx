@@ -15,7 +15,7 @@ const FINAL_ERROR_CODES: readonly ApiErrorCode[] = [
 
 export function StatusCaption({ text }: { text: string }) {
   return (
-    <Text variant="caption" color="secondary" style={styles.caption}>
+    <Text variant="caption" color="secondary" align="right" style={styles.caption}>
       {text}
     </Text>
   );

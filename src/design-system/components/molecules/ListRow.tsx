@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { haptics } from '../../haptics';
 import { createStyles } from '../../theme/createStyles';
+import { useIsLargeText } from '../../theme/useIsLargeText';
 import type { PastelName } from '../../tokens/colors';
-import { maxFontScale } from '../../tokens/typography';
 import { Icon, type IconName } from '../atoms/Icon';
 import { IconTile } from '../atoms/IconTile';
 import { selectionIndicators } from '../atoms/SelectionIndicators';
@@ -37,8 +37,7 @@ export function ListRow({
   trailing,
 }: ListRowProps) {
   const styles = useStyles();
-  // Large text needs the width of the decorative tile.
-  const isLargeText = useWindowDimensions().fontScale > maxFontScale.compact;
+  const isLargeText = useIsLargeText();
 
   function renderTrailing() {
     if (selection) {

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   IconTile,
   interestCategories,
-  maxFontScale,
   sizes,
   spacing,
   Text,
   Touchable,
+  useIsLargeText,
 } from '../../../design-system';
 import type { Schemas } from '../../../services/api/types';
 import { formatMemberCount } from '../memberCount';
@@ -16,8 +16,7 @@ import { JoinButton } from './JoinButton';
 /** Interests with their member counts, each a link to its page with a Join button. */
 export function InterestRows({ interests }: { interests: readonly Schemas['CatalogInterest'][] }) {
   const navigation = useNavigation();
-  // Large text needs the width of the decorative tile.
-  const hasTile = useWindowDimensions().fontScale <= maxFontScale.compact;
+  const hasTile = !useIsLargeText();
   return (
     <View>
       {interests.map((interest) => {

@@ -10,7 +10,7 @@ import Animated, {
   withRepeat,
   withTiming,
 } from 'react-native-reanimated';
-import { Entrance, InterestChip, spacing } from '../../../../design-system';
+import { Entrance, InterestChip, spacing, useIsLargeText } from '../../../../design-system';
 import type { Schemas } from '../../../../services/api/types';
 
 const ORBIT_PERIOD_MS = 40_000;
@@ -30,6 +30,7 @@ interface OrbitingInterestsProps {
 /** Decorative chips that circle the centre of their parent. Still under Reduce Motion. */
 export function OrbitingInterests({ interests, orbSize }: OrbitingInterestsProps) {
   const turns = useSharedValue(0);
+  const isLargeText = useIsLargeText();
   const maxCount = ORBITING_MAX_COUNTS[orbSize < COMPACT_ORB_SIZE ? 'compact' : 'regular'];
   const orbitingInterests = interests.slice(0, maxCount);
 
@@ -38,6 +39,8 @@ export function OrbitingInterests({ interests, orbSize }: OrbitingInterestsProps
     return () => cancelAnimation(turns);
   }, [turns]);
 
+  // Enlarged chips would cover the timer.
+  if (isLargeText) return null;
   return (
     <View aria-hidden style={styles.orbit}>
       {orbitingInterests.map((interest, index) => (
