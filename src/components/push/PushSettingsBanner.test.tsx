@@ -21,7 +21,7 @@ it('links to system settings when permission is denied', async () => {
     services: { openSystemSettings, pushNotifications },
   });
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Open settings' }));
+  await userEvent.press(await screen.findByRole('button', { name: 'Open Settings' }));
 
   expect(openSystemSettings).toHaveBeenCalledTimes(1);
 });

@@ -13,7 +13,7 @@ export function PushSettingsBanner({ style }: { style?: StyleProp<ViewStyle> }) 
   const action =
     permission === 'askable'
       ? { label: 'Turn on', onPress: () => requestPermission() }
-      : { label: 'Open settings', onPress: () => void openSystemSettings().catch(showErrorToast) };
+      : { label: 'Open Settings', onPress: () => void openSystemSettings().catch(showErrorToast) };
   return (
     <Banner
       tone="info"

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../../theme/useIsLargeText';
 import { radii, sizes, spacing } from '../../tokens/layout';
 import { Avatar, type AvatarProps } from '../atoms/Avatar';
 import { Skeleton } from '../atoms/Skeleton';
@@ -35,19 +36,25 @@ export function PersonRow({
   onLongPress,
   accessibilityLabel = name,
 }: PersonRowProps) {
+  const lineCount = useIsLargeText() ? 2 : 1;
   const identity = (
     <>
       <Avatar name={name} appearance={appearance} photo={photo} size={avatarSize} />
       <View style={styles.texts}>
         <View style={styles.nameLine}>
-          <Text variant="label" numberOfLines={1} style={styles.name}>
+          <Text variant="label" numberOfLines={lineCount} style={styles.name}>
             {name}
           </Text>
           {nameAccessory}
         </View>
         {subtitle ? (
           <View style={styles.nameLine}>
-            <Text variant="bodySmall" color="secondary" numberOfLines={1} style={styles.subtitle}>
+            <Text
+              variant="bodySmall"
+              color="secondary"
+              numberOfLines={lineCount}
+              style={styles.subtitle}
+            >
               {subtitle}
             </Text>
             {subtitleAccessory}

@@ -52,7 +52,7 @@ export function ScreenHeader({
       {actions ? (
         <View style={[styles.actions, !trailing && styles.lastActions]}>{actions}</View>
       ) : null}
-      {trailing}
+      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
     </View>
   );
 }
@@ -68,5 +68,6 @@ const styles = StyleSheet.create({
   back: { marginLeft: -ICON_BUTTON_INSET },
   title: { flex: 1 },
   actions: { flexDirection: 'row', alignItems: 'center' },
+  trailing: { marginLeft: spacing.sm },
   lastActions: { marginRight: -ICON_BUTTON_INSET },
 });

@@ -2,7 +2,15 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { MediaSourceSheet } from '../../../components/media/MediaSourceSheet';
 import { VoiceRecorder } from '../../../components/media/VoiceRecorder';
-import { FloatingBar, Icon, showToast, spacing, Text, Touchable } from '../../../design-system';
+import {
+  FloatingBar,
+  Icon,
+  maxFontScale,
+  showToast,
+  spacing,
+  Text,
+  Touchable,
+} from '../../../design-system';
 import { LIMITS } from '../../../services/api/limits.generated';
 import type { PickRequest } from '../../../services/device/mediaPicker';
 import type { LocalMedia } from '../../../services/media/localMedia';
@@ -65,7 +73,7 @@ export function AttachmentBar({
               style={styles.button}
             >
               <Icon name={icon} color={color} />
-              <Text variant="labelSmall" color={color}>
+              <Text variant="labelSmall" color={color} maxFontSizeMultiplier={maxFontScale.compact}>
                 {label}
               </Text>
             </Touchable>

@@ -59,11 +59,12 @@ export function ReportActions({ report, onResolved }: ReportActionsProps) {
 const useStyles = createStyles(({ colors, sizes, spacing }) => ({
   footer: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     gap: spacing.sm,
     paddingHorizontal: spacing.gutter,
     paddingTop: spacing.md,
     borderTopWidth: sizes.border,
     borderColor: colors.border,
   },
-  button: { flex: 1 },
+  button: { flexGrow: 1, minWidth: '40%' },
 }));
