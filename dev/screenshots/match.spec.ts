@@ -4,7 +4,6 @@ import { LIMITS } from '../../src/services/api/limits.generated';
 import { type Backend, expect, setOffline, test, type TestUser } from '../../test/e2e/harness';
 import { connectSender } from '../../test/e2e/steps/directMessages';
 import {
-  advanceToRevealPrompt,
   getButton,
   getComposer,
   PAIRING_DELAY_SECONDS,
@@ -249,7 +248,7 @@ test('from the Common Card to the revealed thread', async ({ openApp, backend })
     const photoKey = await uploadSample(user, sampleName);
     await user.request('patch', '/me/profile', { body: { photoKey } });
   }
-  await advanceToRevealPrompt(backend, [page]);
+  await backend.advanceClock(LIMITS.sessionDurationSeconds - LIMITS.icebreakerIntervalSeconds);
 
   await voteOnReveal(page, true);
   await capture(page, 'reveal-waiting');
