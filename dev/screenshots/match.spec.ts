@@ -259,11 +259,11 @@ test('from the Common Card to the revealed thread', async ({ openApp, backend })
   const { threadId } = await partner.socket.waitForEvent('session.revealed');
   await expect(getButton(page, 'Conversation options')).toBeVisible();
   const theo = await connectSender(partner.user);
-  await theo.sendToThread(threadId, 'Hi Mara! Here’s that first roll');
+  await theo.sendToThread(threadId, 'Hi Mara! This one’s from my first roll of film');
   await theo.sendSample(threadId, 'sunrise');
   await sendMessage(page, 'Worth every guess');
   await theo.sendSample(threadId, 'humming');
-  await theo.sendToThread(threadId, 'Ramen on Friday?');
+  await theo.sendToThread(threadId, 'Ramen on Friday? I know a place by the station');
   await sendMessage(page, 'Yes! I’ll bring the camera');
   await capture(page, 'revealed-thread', 1000);
 });

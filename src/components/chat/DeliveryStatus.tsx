@@ -43,10 +43,12 @@ export function FailedStatus({
           {hasReason ? `Not sent. ${getErrorCodeText(errorCode)}` : 'Not sent'}
         </Text>
       </View>
-      {!isFinal && (
-        <StatusAction label="Retry" onPress={() => outbox.retry(entry.clientMessageId)} />
-      )}
-      <StatusAction label="Discard" onPress={() => outbox.discard(entry.clientMessageId)} />
+      <View style={styles.actions}>
+        {!isFinal && (
+          <StatusAction label="Retry" onPress={() => outbox.retry(entry.clientMessageId)} />
+        )}
+        <StatusAction label="Discard" onPress={() => outbox.discard(entry.clientMessageId)} />
+      </View>
     </View>
   );
 }
@@ -73,5 +75,6 @@ const styles = StyleSheet.create({
   },
   reason: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   reasonText: { flexShrink: 1, paddingVertical: 6 },
+  actions: { flexDirection: 'row', gap: spacing.md },
   action: { justifyContent: 'center' },
 });

@@ -138,7 +138,7 @@ export function HomeScreen() {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingTop: spacing.xs, paddingHorizontal: spacing.gutter },
+  content: { flexGrow: 1, paddingTop: spacing.sm, paddingHorizontal: spacing.gutter },
   texts: { gap: spacing.xs, marginTop: spacing.md },
   footer: { gap: spacing.lg, marginTop: spacing.xl },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
