@@ -1,5 +1,5 @@
 import { type Backend, expect, setOffline, test } from '../../test/e2e/harness';
-import { getButton } from '../../test/e2e/steps/match';
+import { getButton } from '../../test/e2e/steps/buttons';
 import {
   attachFromLibrary,
   attachVoiceNote,

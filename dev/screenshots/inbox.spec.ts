@@ -1,4 +1,5 @@
 import { type Backend, expect, setOffline, test, waitUntilPersisted } from '../../test/e2e/harness';
+import { getButton } from '../../test/e2e/steps/buttons';
 import {
   connectSender,
   createFollowThread,
@@ -9,7 +10,7 @@ import {
   openMenu,
   scrollMessages,
 } from '../../test/e2e/steps/directMessages';
-import { getButton, getComposer, sendMessage } from '../../test/e2e/steps/match';
+import { getComposer, sendMessage } from '../../test/e2e/steps/match';
 import { capture } from './capture';
 
 const HOUR_SECONDS = 3_600;

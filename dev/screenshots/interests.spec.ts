@@ -1,5 +1,5 @@
 import { expect, getInterestIds, setOffline, test } from '../../test/e2e/harness';
-import { getButton } from '../../test/e2e/steps/match';
+import { getButton } from '../../test/e2e/steps/buttons';
 import { capture } from './capture';
 
 test.use({ isSeeded: true });

@@ -2,9 +2,9 @@ import type { Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 import { LIMITS } from '../../src/services/api/limits.generated';
 import { type Backend, expect, setOffline, test, type TestUser } from '../../test/e2e/harness';
+import { getButton } from '../../test/e2e/steps/buttons';
 import { connectSender } from '../../test/e2e/steps/directMessages';
 import {
-  getButton,
   getComposer,
   PAIRING_DELAY_SECONDS,
   sendMessage,

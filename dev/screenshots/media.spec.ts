@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
-import { expect, getInterestIds, test } from '../../test/e2e/harness';
-import { getButton } from '../../test/e2e/steps/match';
-import { uploadSample } from '../../test/e2e/steps/sampleMedia';
+import { expect, test } from '../../test/e2e/harness';
+import { getButton } from '../../test/e2e/steps/buttons';
+import { publishPost } from '../../test/e2e/steps/posts';
 import { PREVIEW_STORAGE_KEYS } from '../storageKeys';
 import { capture } from './capture';
 
@@ -14,10 +14,8 @@ function denyPermissions(page: Page): Promise<void> {
 
 test('players and viewer', async ({ backend, openApp }) => {
   const ana = await backend.createMember('Ana');
-  const interestIds = await getInterestIds(ana, ['jazz']);
-  for (const names of [['climbing', 'ramen', 'forest'], ['humming']] as const) {
-    const mediaKeys = await Promise.all(names.map((name) => uploadSample(ana, name)));
-    await ana.request('post', '/posts', { body: { body: '', interestIds, mediaKeys } });
+  for (const sampleNames of [['climbing', 'ramen', 'forest'], ['humming']] as const) {
+    await publishPost(ana, { sampleNames });
   }
   const page = await openApp(ana, { path: '/feed' });
 

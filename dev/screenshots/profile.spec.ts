@@ -1,6 +1,7 @@
-import { type Backend, expect, getInterestIds, setOffline, test } from '../../test/e2e/harness';
+import { type Backend, expect, setOffline, test } from '../../test/e2e/harness';
+import { getButton } from '../../test/e2e/steps/buttons';
 import { createNamedMember } from '../../test/e2e/steps/directMessages';
-import { getButton } from '../../test/e2e/steps/match';
+import { publishPost } from '../../test/e2e/steps/posts';
 import { uploadSample } from '../../test/e2e/steps/sampleMedia';
 import { capture } from './capture';
 
@@ -17,12 +18,10 @@ async function createPeople(backend: Backend) {
   await theo.request('patch', '/me/profile', {
     body: { isAnonymous: false, bio: 'Slow climber, fast eater. Always one roll behind.' },
   });
-  await theo.request('post', '/posts', {
-    body: {
-      body: 'Walked up for sunrise. Worth the 4 a.m. alarm.',
-      interestIds: await getInterestIds(theo, ['film-photography']),
-      mediaKeys: [await uploadSample(theo, 'sunrise')],
-    },
+  await publishPost(theo, {
+    body: 'Walked up for sunrise. Worth the 4 a.m. alarm.',
+    interestSlug: 'film-photography',
+    sampleNames: ['sunrise'],
   });
   for (const follower of [priya, stranger]) {
     await follower.request('put', '/users/{id}/follow', { params: { id: theo.id } });

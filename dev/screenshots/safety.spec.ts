@@ -1,17 +1,11 @@
 import type { Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 import type { Schemas } from '../../src/services/api/types';
-import {
-  type Backend,
-  expect,
-  getInterestIds,
-  setOffline,
-  test,
-  type TestUser,
-} from '../../test/e2e/harness';
+import { type Backend, expect, setOffline, test } from '../../test/e2e/harness';
+import { pressButton } from '../../test/e2e/steps/buttons';
 import { createFollowThread, createNamedMember } from '../../test/e2e/steps/directMessages';
 import { PAIRING_DELAY_SECONDS } from '../../test/e2e/steps/match';
-import { pressButton } from '../../test/e2e/steps/safety';
+import { publishPost } from '../../test/e2e/steps/posts';
 import { uploadSample } from '../../test/e2e/steps/sampleMedia';
 import { capture } from './capture';
 
@@ -22,14 +16,10 @@ const SERVER_ERROR = {
   json: { code: 'internal_error', message: 'Scripted failure.' },
 };
 
-async function publishPost(author: TestUser): Promise<string> {
-  const body = {
-    body: 'Get 10,000 followers by Friday. Message me for prices.',
-    interestIds: await getInterestIds(author, ['jazz']),
-    mediaKeys: [await uploadSample(author, 'city')],
-  };
-  return (await author.request('post', '/posts', { body })).id;
-}
+const SPAM_POST = {
+  body: 'Get 10,000 followers by Friday. Message me for prices.',
+  sampleNames: ['city'],
+} as const;
 
 async function createSession(backend: Backend, members: [Sender, Sender]): Promise<string> {
   const [sender] = members;
@@ -56,7 +46,7 @@ async function createReports(backend: Backend): Promise<void> {
   await sender.sendToThread(threadId, { mediaKey: await uploadSample(sender, 'city') });
   const note = 'He has been at this for three days.';
   await report({ targetType: 'message', targetId: message.id, reason: 'harassment', note });
-  const postId = await publishPost(await backend.createMember('Sam'));
+  const { id: postId } = await publishPost(await backend.createMember('Sam'), SPAM_POST);
   await report({ targetType: 'post', targetId: postId, reason: 'spam' });
   await report({ targetType: 'user', targetId: sender.id, reason: 'other' });
   const sessionId = await createSession(backend, [
@@ -134,7 +124,7 @@ test('moderation while loading, failing and offline', async ({ backend, openApp 
 });
 
 test('safety sheet', async ({ backend, openApp }) => {
-  await publishPost(await createNamedMember(backend, 'Theo Lindqvist'));
+  await publishPost(await createNamedMember(backend, 'Theo Lindqvist'), SPAM_POST);
   const page = await openApp(await backend.createMember('Ana'), { path: '/feed' });
   await pressButton(page, 'Options for the post by Theo Lindqvist');
   await capture(page, 'sheet-menu');

@@ -1,6 +1,7 @@
 import { expect, setOffline, test } from '../../test/e2e/harness';
+import { getButton } from '../../test/e2e/steps/buttons';
 import { connectSender, createNamedMember } from '../../test/e2e/steps/directMessages';
-import { getButton, PAIRING_DELAY_SECONDS } from '../../test/e2e/steps/match';
+import { PAIRING_DELAY_SECONDS } from '../../test/e2e/steps/match';
 import { getSettingsRow } from '../../test/e2e/steps/people';
 import { capture } from './capture';
 

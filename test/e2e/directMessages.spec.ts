@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { type Backend, expect, test } from './harness';
+import { getButton } from './steps/buttons';
 import {
   createFollowThread,
   createNamedMember,
@@ -8,7 +9,7 @@ import {
   openMenu,
   scrollMessages,
 } from './steps/directMessages';
-import { getButton, sendMessage } from './steps/match';
+import { sendMessage } from './steps/match';
 
 const LONG_THREAD_MESSAGE_COUNT = 130;
 

@@ -1,28 +1,16 @@
 import type { Page } from '@playwright/test';
-import {
-  expect,
-  getInterestIds,
-  setOffline,
-  test,
-  type TestUser,
-  waitUntilPersisted,
-} from './harness';
-import { getButton } from './steps/match';
+import { expect, setOffline, test, type TestUser, waitUntilPersisted } from './harness';
+import { getButton } from './steps/buttons';
 import {
   attachFromLibrary,
   attachVoiceNote,
   getPostCard,
+  publishPost,
   scrollToPost,
   startPost,
 } from './steps/posts';
-import { uploadSample } from './steps/sampleMedia';
 
 const FEED = { path: '/feed' };
-
-async function createPost(author: TestUser, body: string, interestSlug = 'jazz') {
-  const interestIds = await getInterestIds(author, [interestSlug]);
-  return author.request('post', '/posts', { body: { body, interestIds } });
-}
 
 async function listOwnPosts(author: TestUser) {
   return (await author.request('get', '/users/{id}/posts', { params: { id: author.id } })).items;
@@ -92,7 +80,7 @@ test('acceptance 12: a cold start in airplane mode shows cached posts, a banner 
   backend,
   openApp,
 }) => {
-  await createPost(await backend.createMember('Ben'), 'Saved for the flight');
+  await publishPost(await backend.createMember('Ben'), { body: 'Saved for the flight' });
   const page = await openApp(await backend.createMember('Ana'), FEED);
   await waitUntilPersisted(page, 'Saved for the flight');
 
@@ -110,7 +98,7 @@ test('following someone from "People here" adds their posts to the feed', async 
   openApp,
 }) => {
   const author = await backend.createMember('Ben', ['origami', 'tea', 'golf']);
-  const post = await createPost(author, 'A thousand cranes', 'origami');
+  const post = await publishPost(author, { body: 'A thousand cranes', interestSlug: 'origami' });
   const page = await openApp(await backend.createMember('Ana'), FEED);
 
   await page.getByRole('tab', { name: 'Interests' }).click();
@@ -125,7 +113,7 @@ test('following someone from "People here" adds their posts to the feed', async 
 });
 
 test('muting an author removes their posts from the feed', async ({ backend, openApp }) => {
-  await createPost(await backend.createMember('Ben'), 'Too much jazz');
+  await publishPost(await backend.createMember('Ben'), { body: 'Too much jazz' });
   const page = await openApp(await backend.createMember('Ana'), FEED);
 
   await getPostCard(page, 'Too much jazz')
@@ -141,12 +129,11 @@ test('scrolling pauses a video that leaves the screen, and loads the next page',
   openApp,
 }) => {
   const author = await backend.createMember('Ben');
-  const interestIds = await getInterestIds(author, ['sailing']);
+
   for (let index = 0; index < 25; index++) {
-    await author.request('post', '/posts', { body: { body: `Log entry ${index}.`, interestIds } });
+    await publishPost(author, { body: `Log entry ${index}.`, interestSlug: 'sailing' });
   }
-  const mediaKeys = [await uploadSample(author, 'waves')];
-  await author.request('post', '/posts', { body: { interestIds, mediaKeys } });
+  await publishPost(author, { interestSlug: 'sailing', sampleNames: ['waves'] });
   const page = await openApp(await backend.createMember('Ana', ['sailing', 'tea', 'golf']), FEED);
   await page.getByRole('button', { name: /^Play video/ }).click();
   const video = page.locator('video');
@@ -163,7 +150,9 @@ test('the post menu follows an author, whose profile then shows it with their po
   backend,
   openApp,
 }) => {
-  const { author } = await createPost(await backend.createMember('Ben'), 'Worth a follow');
+  const { author } = await publishPost(await backend.createMember('Ben'), {
+    body: 'Worth a follow',
+  });
   const page = await openApp(await backend.createMember('Ana'), FEED);
   const card = getPostCard(page, 'Worth a follow');
 
@@ -179,7 +168,7 @@ test('the post menu follows an author, whose profile then shows it with their po
 test('a scrolled feed returns to the top to show a new post', async ({ backend, openApp }) => {
   const author = await backend.createMember('Ana');
   for (let index = 0; index < 15; index++) {
-    await createPost(author, `Earlier post ${index}.`, 'rugby');
+    await publishPost(author, { body: `Earlier post ${index}.`, interestSlug: 'rugby' });
   }
   const page = await openApp(author, FEED);
   await scrollToPost(page, 'Earlier post 0.');

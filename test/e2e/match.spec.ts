@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
 import { LIMITS } from '../../src/services/api/limits.generated';
 import { type Backend, createEmail, expect, type OpenApp, setOffline, test } from './harness';
+import { getButton } from './steps/buttons';
 import {
   advanceToRevealPrompt,
-  getButton,
   getComposer,
   matchPhones,
   sendMessage,

@@ -1,6 +1,6 @@
-import { expect, getInterestIds, test } from './harness';
-import { getButton } from './steps/match';
-import { uploadSample } from './steps/sampleMedia';
+import { expect, test } from './harness';
+import { getButton } from './steps/buttons';
+import { publishPost } from './steps/posts';
 import { completeOnboarding } from './steps/signIn';
 
 test('a photo chosen during onboarding becomes the profile photo', async ({ backend, openApp }) => {
@@ -18,9 +18,7 @@ test('a photo chosen during onboarding becomes the profile photo', async ({ back
 
 test('swiping down closes the photo viewer', async ({ backend, openApp }) => {
   const ana = await backend.createMember('Ana', ['poetry', 'ramen', 'chess']);
-  const mediaKeys = [await uploadSample(ana, 'plants')];
-  const interestIds = await getInterestIds(ana, ['poetry']);
-  await ana.request('post', '/posts', { body: { body: '', interestIds, mediaKeys } });
+  await publishPost(ana, { interestSlug: 'poetry', sampleNames: ['plants'] });
   const page = await openApp(ana, { path: '/feed' });
   await getButton(page, 'Photo').click();
 

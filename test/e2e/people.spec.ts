@@ -1,12 +1,13 @@
-import { expect, getInterestIds, test } from './harness';
+import { expect, test } from './harness';
+import { getButton } from './steps/buttons';
 import {
   connectSender,
   createFollowThread,
   createNamedMember,
   getThreadRow,
 } from './steps/directMessages';
-import { getButton } from './steps/match';
 import { getSettingsRow } from './steps/people';
+import { publishPost } from './steps/posts';
 
 test('a follow shows in both profiles and in the follow list', async ({ backend, openApp }) => {
   const theo = await createNamedMember(backend, 'Theo');
@@ -99,12 +100,7 @@ test('acceptance 11: deletion signs out, removes posts and shows "Deleted user"'
   const ana = await connectSender(await backend.createMember('Ana'));
   const theo = await createNamedMember(backend, 'Theo');
   await theo.sendToThread(await createFollowThread(theo, ana), 'See you Friday');
-  await theo.request('post', '/posts', {
-    body: {
-      body: 'Walked up for sunrise.',
-      interestIds: await getInterestIds(theo, ['bouldering']),
-    },
-  });
+  await publishPost(theo, { body: 'Walked up for sunrise.', interestSlug: 'bouldering' });
   const anaPage = await openApp(ana, { path: '/feed' });
   await expect(anaPage.getByText('Walked up for sunrise.')).toBeVisible();
 

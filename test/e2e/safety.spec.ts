@@ -1,15 +1,11 @@
-import { expect, getInterestIds, test, type TestUser } from './harness';
+import { expect, test } from './harness';
+import { pressButton } from './steps/buttons';
 import { createNamedMember } from './steps/directMessages';
-import { pressButton } from './steps/safety';
-
-async function publishPost(author: TestUser, body: string): Promise<void> {
-  const interestIds = await getInterestIds(author, ['jazz']);
-  await author.request('post', '/posts', { body: { body, interestIds } });
-}
+import { publishPost } from './steps/posts';
 
 test('a report is reviewed, and its suspension shows the notice', async ({ backend, openApp }) => {
   const [ana, ben] = [await backend.createMember('Ana'), await createNamedMember(backend, 'Ben')];
-  await publishPost(ben, 'Cheap followers, message me');
+  await publishPost(ben, { body: 'Cheap followers, message me' });
   const benPage = await openApp(ben);
   await expect(benPage.getByRole('tab', { name: 'Match' })).toBeVisible();
 
@@ -41,7 +37,7 @@ test('a report is reviewed, and its suspension shows the notice', async ({ backe
 
 test("a block takes the person's posts out of the open feed", async ({ backend, openApp }) => {
   const [ana, cam] = [await backend.createMember('Ana'), await createNamedMember(backend, 'Cam')];
-  await publishPost(cam, 'A post by Cam');
+  await publishPost(cam, { body: 'A post by Cam' });
   const page = await openApp(ana, { path: '/feed' });
 
   await pressButton(page, 'Options for the post by Cam');

@@ -32,7 +32,11 @@ queryClient.setDefaultOptions({
   mutations: { ...mutations, gcTime: Infinity },
 });
 
+/** The error boundary catches a render error, which would otherwise not fail the test. */
+const reportError = jest.fn();
+
 beforeEach(async () => {
+  reportError.mockClear();
   server = await startReplayServer();
   server.respond('get', '/health', { status: 'ok' });
   server.respond('get', '/interests', { items: Object.values(INTERESTS), nextCursor: null });
@@ -46,6 +50,7 @@ afterEach(async () => {
   onlineManager.setOnline(true);
   jest.mocked(NetInfo.addEventListener).mockClear();
   await AsyncStorage.clear();
+  expect(reportError).not.toHaveBeenCalled();
 });
 
 interface RenderOptions {
@@ -55,7 +60,7 @@ interface RenderOptions {
 }
 
 async function prepareDevice({ account = buildAccount(), services }: RenderOptions) {
-  const deviceServices = { ...createFakeDeviceServices(server.url), ...services };
+  const deviceServices = { ...createFakeDeviceServices(server.url), reportError, ...services };
   if (account) {
     server.respond('get', '/me', account);
     await deviceServices.tokenStore.writeToken(TEST_TOKEN);

@@ -1,3 +1,5 @@
+// Sentry starts intervals at import and at each `init`, and never clears them.
+import '../../../test/support/unrefIntervals';
 import { addBreadcrumb, captureException, close, flush, setUser } from '@sentry/react-native';
 import axios from 'axios';
 import { createServer, type Server } from 'node:http';

@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { expect, type Locator, type Page } from '@playwright/test';
 import { LIMITS } from '../../../src/services/api/limits.generated';
 import type { Backend, TestUser } from '../harness';
-import { getButton, PAIRING_DELAY_SECONDS } from './match';
+import { getButton } from './buttons';
+import { PAIRING_DELAY_SECONDS } from './match';
 import { uploadSample } from './sampleMedia';
 
 const SCROLL_STEP_COUNT = 10;

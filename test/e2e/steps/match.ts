@@ -1,13 +1,10 @@
 import { expect, type Page } from '@playwright/test';
 import { LIMITS } from '../../../src/services/api/limits.generated';
 import type { Backend } from '../harness';
+import { getButton } from './buttons';
 
 /** The server commits a pair once its older request has waited this long. */
 export const PAIRING_DELAY_SECONDS = 5;
-
-export function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 /** Taps the orb, on a phone that has not searched before. */
 export async function startFirstSearch(page: Page): Promise<void> {

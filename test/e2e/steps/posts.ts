@@ -1,7 +1,25 @@
 import { expect, type Page } from '@playwright/test';
-import { getButton } from './match';
+import { getInterestIds, type TestUser } from '../harness';
+import { getButton } from './buttons';
+import { uploadSample } from './sampleMedia';
 
 const SCROLL_STEP_PIXELS = 400;
+
+interface PostContent {
+  body?: string;
+  interestSlug?: string;
+  sampleNames?: readonly Parameters<typeof uploadSample>[1][];
+}
+
+/** Publishes through the API, with the named sample files as attachments. */
+export async function publishPost(
+  author: TestUser,
+  { body, interestSlug = 'jazz', sampleNames = [] }: PostContent,
+) {
+  const interestIds = await getInterestIds(author, [interestSlug]);
+  const mediaKeys = await Promise.all(sampleNames.map((name) => uploadSample(author, name)));
+  return author.request('post', '/posts', { body: { body, interestIds, mediaKeys } });
+}
 
 export function getPostCard(page: Page, text: string) {
   return page.getByRole('article').filter({ hasText: text });
