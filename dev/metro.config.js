@@ -11,4 +11,7 @@ config.resolver.assetExts.push('wasm');
 // The browser preview prefers the same package entry points as the phones.
 config.resolver.unstable_conditionsByPlatform.web = ['browser', 'react-native'];
 
+// The browser bundle inlines the app config, which holds PORT, and Metro caches the result.
+config.cacheVersion = `port:${process.env.PORT}`;
+
 module.exports = config;
