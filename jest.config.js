@@ -20,4 +20,6 @@ module.exports = {
   projects: [createProject('ios'), createProject('android')],
   // The first test of a file also transforms the React Native modules that load lazily.
   testTimeout: 60_000,
+  // A worker grows with each file, and a large one can miss Jest's 500 ms exit timeout.
+  workerIdleMemoryLimit: '600MB',
 };

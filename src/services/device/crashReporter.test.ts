@@ -1,4 +1,4 @@
-// Sentry starts intervals at import and at each `init`, and never clears them.
+// Sentry starts 5-second intervals at import and at each `init`, which outlast these tests.
 import '../../../test/support/unrefIntervals';
 import { addBreadcrumb, captureException, close, flush, setUser } from '@sentry/react-native';
 import axios from 'axios';
