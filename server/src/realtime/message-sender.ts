@@ -20,7 +20,7 @@ const BURST_MESSAGE_COUNT = 30;
 const MESSAGES_PER_SECOND = 3;
 
 /** Concurrent transactions. A conversation always uses the same queue, which keeps its order. */
-const QUEUE_COUNT = 2;
+const QUEUE_COUNT = 4;
 const MAX_QUEUE_LENGTH = 20_000;
 
 type SendEnvelope = Extract<FrameEnvelope, { type: 'message.send' }>;

@@ -1,3 +1,4 @@
+import type { Duplex } from 'node:stream';
 import { WebSocket } from 'ws';
 import type { Clock } from '../clock.js';
 import { CLOSE_CODES, type CloseReason, type ServerEvent } from './protocol.js';
@@ -12,6 +13,17 @@ export class ClientSocket extends WebSocket {
   isAuthenticating = false;
   isAwaitingPong = false;
   lastTypingTimeMs = 0;
+  connection: Duplex | undefined = undefined;
+
+  /** Frames that are sent in the same tick share one system call. */
+  sendCoalesced(text: string): void {
+    const { connection } = this;
+    if (connection?.writableCorked === 0) {
+      connection.cork();
+      process.nextTick(() => connection.uncork());
+    }
+    this.send(text);
+  }
 
   closeWithReason(reason: CloseReason): void {
     this.close(CLOSE_CODES[reason], reason);
@@ -47,8 +59,8 @@ export class SocketRegistry {
   }
 
   send(socket: ClientSocket, event: ServerEvent): void {
-    if (socket.bufferedAmount > MAX_BUFFERED_BYTES) socket.terminate();
-    else socket.send(JSON.stringify({ ...event, serverTime: this.clock.now().toISOString() }));
+    if (socket.bufferedAmount > MAX_BUFFERED_BYTES) return socket.terminate();
+    socket.sendCoalesced(JSON.stringify({ serverTime: this.clock.now().toISOString(), ...event }));
   }
 
   sendToUser(userId: string, event: ServerEvent, excludedSocket?: ClientSocket): void {

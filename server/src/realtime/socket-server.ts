@@ -90,6 +90,7 @@ export async function startSocketServer(context: Context, httpServer: Server) {
   });
   httpServer.on('upgrade', (request, connection, head) => {
     server.handleUpgrade(request, connection, head, (socket) => {
+      socket.connection = connection;
       socket.on('message', (data) => handleFrame(socket, data));
       socket.on('pong', () => (socket.isAwaitingPong = socket.userId === undefined));
       socket.on('close', () => authenticator.unregister(socket));
