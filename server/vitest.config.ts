@@ -7,6 +7,8 @@ export default defineConfig({
     globalSetup: 'test/support/global-setup.ts',
     // Each file has its own server and database, so files can share loaded modules.
     isolate: false,
+    // More workers could exceed PostgreSQL's default of 100 connections.
+    maxWorkers: 3,
     testTimeout: 30_000,
     hookTimeout: 60_000,
   },
